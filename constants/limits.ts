@@ -1,0 +1,14 @@
+export const MAX_LATITUDE_DEG = 90;
+export const MAX_LONGITUDE_DEG = 180;
+
+/** Accepted observer elevations: from below the lowest land to above airliner altitude. */
+export const MIN_ELEVATION_M = -500;
+export const MAX_ELEVATION_M = 20_000;
+
+export const MAX_SPOT_NAME_LENGTH = 60;
+export const MAX_SPOT_NOTE_LENGTH = 500;
+
+export const MIN_COMPARISON_SIZE = 2;
+export const MAX_COMPARISON_SIZE = 5;
+
+export const REQUEST_TIMEOUT_MS = 8000;

@@ -1,0 +1,19 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { EVENT_IDS, type EventId } from '../../constants/eclipses';
+import { MS_PER_DAY } from '../../constants/units';
+
+export function getNextEventId(eventId: EventId): EventId | null {
+  return EVENT_IDS.find((candidate) => candidate > eventId) ?? null;
+}
+
+/** The first event on or after the device's local date, or the last event when all have passed. */
+export function getDefaultEventId(nowMs: number): EventId {
+  const localDate = lightFormat(nowMs, 'yyyy-MM-dd');
+  return EVENT_IDS.reduce((current, next) => (current < localDate ? next : current));
+}
+
+/** The end of the event's UTC day. */
+export function getEventEndMs(eventId: EventId): number {
+  return Date.parse(eventId) + MS_PER_DAY;
+}

@@ -1,0 +1,12 @@
+export { localCircumstances } from './circumstances';
+export {
+  getCountdown,
+  getFinalDayStartMs,
+  getMainMilestone,
+  splitRemainingTime,
+} from './countdown';
+export { getDefaultEventId, getEventEndMs, getNextEventId } from './events';
+export type { Observer } from './observer';
+export { findCentralLine, getEdgeDistanceKm } from './pathDistance';
+export { getSkyGeometry, type SkyGeometry } from './skyGeometry';
+export type * from './types';
