@@ -49,7 +49,7 @@ function parseCell(cell: string): string | number | null {
 
 function readFixture<Row>(fileName: string): Row[] {
   const text = readFileSync(join(__dirname, '../fixtures', fileName), 'utf8');
-  return parse(text, { columns: true, cast: parseCell }) as Row[];
+  return parse<Row>(text, { columns: true, cast: parseCell });
 }
 
 export const REFERENCE_POINTS = readFixture<ReferencePoint>('circumstances.csv');

@@ -3,8 +3,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { EVENT_IDS, type EventId } from '../../constants/eclipses';
 import { MS_PER_DAY } from '../../constants/units';
 
-export function getNextEventId(eventId: EventId): EventId | null {
-  return EVENT_IDS.find((candidate) => candidate > eventId) ?? null;
+/** The first event after `eventId` that has not ended at `nowMs`. */
+export function getNextEventId(eventId: EventId, nowMs: number): EventId | null {
+  return EVENT_IDS.find((id) => id > eventId && nowMs < getEventEndMs(id)) ?? null;
 }
 
 /** The first event on or after the device's local date, or the last event when all have passed. */

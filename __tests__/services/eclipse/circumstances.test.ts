@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { EventId } from '../../../constants/eclipses';
 import { findCentralLine, getEdgeDistanceKm, localCircumstances } from '../../../services/eclipse';

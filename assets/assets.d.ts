@@ -1,0 +1,4 @@
+declare module '*.png' {
+  const moduleId: number;
+  export default moduleId;
+}
