@@ -1,0 +1,16 @@
+import type { KeyValueStore } from './keyValueStore';
+import { openComparisons, openSelections } from './plans';
+import { createRecordStorage } from './recordStorage';
+import { openSettings, type LocaleSettings } from './settings';
+
+export function openDatabase(store: KeyValueStore, deviceLocale: LocaleSettings) {
+  const storage = createRecordStorage(store);
+  return {
+    storage,
+    settings: openSettings(storage, deviceLocale),
+    selections: openSelections(storage),
+    comparisons: openComparisons(storage),
+  };
+}
+
+export type Database = ReturnType<typeof openDatabase>;

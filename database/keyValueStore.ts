@@ -1,0 +1,7 @@
+/** Synchronous string storage. `set` and `remove` throw when the write fails. */
+export interface KeyValueStore {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  getAllKeys(): string[];
+}
