@@ -1,0 +1,32 @@
+import type { Language } from '../../constants/languages';
+import { TRANSLATIONS } from '../../constants/translations';
+
+function flattenCatalog(node: unknown, path: string): [key: string, text: string][] {
+  if (typeof node === 'string') return [[path, node]];
+  return Object.entries(node as object).flatMap(([key, child]) =>
+    flattenCatalog(child, `${path}.${key}`),
+  );
+}
+
+function listMessages(language: Language) {
+  return Object.entries(TRANSLATIONS).flatMap(([section, catalogs]) =>
+    flattenCatalog(catalogs[language], section),
+  );
+}
+
+/** Singular forms may spell out the count, and only Romanian has `_few`. */
+function getPlaceholdersByKey(language: Language) {
+  return Object.fromEntries(
+    listMessages(language)
+      .filter(([key]) => !/_(one|few)$/.test(key))
+      .map(([key, text]) => [key, new Set(text.match(/{{\w+}}/g))]),
+  );
+}
+
+test.each(['es', 'pt', 'ro'] as const)('%s has the same placeholders as English', (language) => {
+  expect(getPlaceholdersByKey(language)).toEqual(getPlaceholdersByKey('en'));
+});
+
+test('Romanian uses comma-below letters, never cedillas', () => {
+  expect(listMessages('ro').filter(([, text]) => /[şţŞŢ]/.test(text))).toEqual([]);
+});

@@ -1,0 +1,2 @@
+// Import first to reproduce Hermes, which has no Intl.PluralRules.
+Reflect.deleteProperty(Intl, 'PluralRules');
