@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { RADII, SPACING } from '../../constants/theme';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text
+                variant={isSelected ? 'captionStrong' : 'caption'}
+                color={isSelected ? 'background' : 'muted'}
+                isCentered
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    maxWidth: '100%',
+    backgroundColor: colors.card,
+    borderColor: colors.line,
+    borderWidth: 1,
+    borderRadius: RADII.pill,
+  },
+  segment: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.card,
+  },
+  selectedThumb: { backgroundColor: colors.text },
+}));

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import { THEMES } from '../../constants/theme';
+import { ListRow } from './ListRow';
+import { useColors } from './theme';
+
+interface Props {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: Props) {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={12}
+          trackColor={{ false: THEMES.daylight.muted, true: colors.accent }}
+          thumbColor={THEMES.daylight.card}
+          // react-native-web ignores thumbColor while the switch is on.
+          {...{ activeThumbColor: THEMES.daylight.card }}
+        />
+      }
+    />
+  );
+}

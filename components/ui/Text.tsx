@@ -1,0 +1,39 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { TYPOGRAPHY, type ColorRole, type TextVariant } from '../../constants/theme';
+import { useColors } from './theme';
+
+const LARGE_FONT_SIZE = 24;
+const MAX_LARGE_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 2;
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  isCentered?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: Props) {
+  const colors = useColors();
+  const typography = TYPOGRAPHY[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={
+        typography.fontSize > LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE
+      }
+      style={[
+        styles.base,
+        typography,
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  base: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});
