@@ -1,0 +1,51 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CircumstanceStats } from '../../components/eclipse/CircumstanceStats';
+import { ContactTable } from '../../components/eclipse/ContactTable';
+import { EdgeNotice } from '../../components/eclipse/EdgeNotice';
+import { LowSunNotice } from '../../components/eclipse/LowSunNotice';
+import { NotVisibleNotice } from '../../components/eclipse/NotVisibleNotice';
+import { PlaceHero } from '../../components/eclipse/PlaceHero';
+import { HomeCountdown } from '../../components/home/HomeCountdown';
+import { EventSelector } from '../../components/plans/EventSelector';
+import { useSelection } from '../../components/plans/useSelection';
+import { Row } from '../../components/ui/Layout';
+import { Screen } from '../../components/ui/Screen';
+import { TwilightBackdrop } from '../../components/ui/TwilightBackdrop';
+import { SPACING } from '../../constants/theme';
+
+export default function HomeRoute() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const observation = useSelection();
+  const { circumstances } = observation;
+  const openSearch = () => router.navigate('/search');
+  return (
+    <Screen backdrop={<TwilightBackdrop />} testID="home-screen">
+      <Row style={styles.topBar}>
+        <EventSelector />
+      </Row>
+      <PlaceHero observation={observation} onChangePlace={openSearch} />
+      <HomeCountdown circumstances={circumstances} />
+      <EdgeNotice observation={observation} />
+      <LowSunNotice circumstances={circumstances} />
+      {circumstances.status === 'none' ? (
+        <NotVisibleNotice
+          circumstances={circumstances}
+          action={{ label: t('home.notVisible.action'), onPress: openSearch }}
+        />
+      ) : (
+        <>
+          <CircumstanceStats circumstances={circumstances} />
+          <ContactTable observation={observation} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  topBar: { paddingTop: SPACING.lg, zIndex: 1 },
+});

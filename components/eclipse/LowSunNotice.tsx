@@ -1,0 +1,34 @@
+import Sunset from 'lucide-react-native/icons/sunset';
+
+import { LOW_SUN_ALTITUDE_DEG } from '../../constants/eclipses';
+import type { Circumstances } from '../../services/eclipse';
+import { useFormatter } from '../root/LocaleProvider';
+import type { ButtonAction } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+/** Renders nothing unless the eclipse is visible with a low Sun. */
+export function LowSunNotice({
+  circumstances,
+  action,
+}: {
+  circumstances: Circumstances;
+  action?: ButtonAction;
+}) {
+  const { t, formatDegrees, formatDirection } = useFormatter();
+  const { status, sunAltMaxDeg, sunAzMaxDeg } = circumstances;
+  if (status === 'none' || sunAltMaxDeg >= LOW_SUN_ALTITUDE_DEG) return null;
+
+  const body = t(sunAltMaxDeg < 0.5 ? 'eclipse.lowSun.atHorizon' : 'eclipse.lowSun.body', {
+    altitude: formatDegrees(sunAltMaxDeg),
+    direction: formatDirection(sunAzMaxDeg),
+  });
+  return (
+    <Notice
+      tone="warning"
+      icon={Sunset}
+      title={t('eclipse.lowSun.title')}
+      body={body}
+      action={action}
+    />
+  );
+}

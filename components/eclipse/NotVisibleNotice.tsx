@@ -1,0 +1,27 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+
+import { HORIZON_ALTITUDE_DEG } from '../../constants/eclipses';
+import type { Circumstances } from '../../services/eclipse';
+import type { ButtonAction } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+export function NotVisibleNotice({
+  circumstances,
+  action,
+}: {
+  circumstances: Circumstances;
+  action?: ButtonAction;
+}) {
+  const { t } = useTranslation();
+  const reason = circumstances.sunAltMaxDeg <= HORIZON_ALTITUDE_DEG ? 'night' : 'outsideShadow';
+  return (
+    <Notice
+      tone="info"
+      icon={EyeOff}
+      title={t('home.notVisible.title')}
+      body={t(`home.notVisible.${reason}`)}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import type { KeyValueStore } from '../database/keyValueStore';
+import type { Clock } from './clock/clock';
+import type { DeviceService } from './device/device';
+import type { LocationService } from './location/location';
+
+/** Every external dependency of the app. Each entry point supplies one complete set. */
+export interface AppServices {
+  clock: Clock;
+  store: KeyValueStore;
+  device: DeviceService;
+  location: LocationService;
+}
