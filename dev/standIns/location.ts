@@ -1,0 +1,48 @@
+import type { LocationFix, LocationService } from '../../services/location/location';
+import { createDevStore } from '../devStore';
+import { devClock } from './clock';
+import { getDevPermission, permissionStore, requestDevPermission } from './permissions';
+
+const FIX_INTERVAL_MS = 10_000;
+
+/** Starts at Tarifa (GeoNames). */
+export const positionStore = createDevStore('position', {
+  lat: 36.01393,
+  lon: -5.60695,
+  elevationM: 22,
+  accuracyM: 10,
+  hasFix: true,
+});
+
+function readFix(): LocationFix | null {
+  const { hasFix, ...position } = positionStore.getState();
+  const isAvailable = hasFix && permissionStore.getState().location === 'granted';
+  return isAvailable ? { ...position, timeMs: devClock.getTimeMs() } : null;
+}
+
+export const devLocation: LocationService = {
+  getPermission: () => getDevPermission('location'),
+  requestPermission: () => requestDevPermission('location'),
+  getCurrentFix() {
+    const fix = readFix();
+    return fix ? Promise.resolve(fix) : Promise.reject(new Error('No location fix is available'));
+  },
+  async watchFixes(listener) {
+    if ((await getDevPermission('location')) !== 'granted')
+      throw new Error('Location permission is not granted');
+    let lastEmitMs = 0;
+    function emitFix(): void {
+      lastEmitMs = devClock.getTimeMs();
+      const fix = readFix();
+      if (fix) listener(fix);
+    }
+    const unsubscribers = [
+      positionStore.subscribe(emitFix),
+      devClock.subscribe(() => {
+        if (Math.abs(devClock.getTimeMs() - lastEmitMs) >= FIX_INTERVAL_MS) emitFix();
+      }),
+    ];
+    emitFix();
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  },
+};
