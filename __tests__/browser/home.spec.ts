@@ -1,0 +1,33 @@
+import { expect, openApp, setClock, test } from './support/app';
+
+test('acceptance 2: an explicit event selection survives a restart', async ({ page }) => {
+  await openApp(page, { town: 'Tarifa' });
+  await expect(page.getByRole('radio', { name: '2 Aug 2027' })).toBeChecked();
+  await page.getByRole('radio', { name: '12 Aug 2026' }).click();
+  await page.reload();
+  await expect(page.getByRole('radio', { name: '12 Aug 2026' })).toBeChecked();
+});
+
+for (const { town, event, texts } of [
+  { town: 'Luxor', event: '2027-08-02', texts: ['Total · 6m 21s', '13:05:', 'UTC+3'] },
+  { town: 'Tangier', event: '2027-08-02', texts: ['08:47:', 'UTC+0'] },
+  { town: 'Ceuta', event: '2027-08-02', texts: ['10:47:', 'UTC+2'] },
+  { town: 'Almería', event: '2027-08-02', texts: ['Partial · 99.9%', 'At the edge', 'Move south'] },
+  { town: 'Palma', event: '2026-08-12', texts: ['Total · 1m 36s', 'The Sun will be low'] },
+  { town: 'Tunis', event: '2026-08-12', texts: ['Partial · 56% at sunset', 'below horizon'] },
+  { town: 'Cairo', event: '2026-08-12', texts: ['Not visible', 'Choose another place'] },
+] as const) {
+  test(`Home reports ${town} on ${event}`, async ({ page }) => {
+    await openApp(page, { town, event });
+    for (const text of texts) await expect(page.getByTestId('home-screen')).toContainText(text);
+  });
+}
+
+test('the countdown follows the clock through the eclipse', async ({ page }) => {
+  await openApp(page, { town: 'Tarifa', time: '2027-07-23T08:00:00Z', clockRate: 0 });
+  await expect(page.getByTestId('countdown')).toHaveText('10days00hours45min09sec');
+  await setClock(page, '2027-08-02T08:48:00Z');
+  await expect(page.getByText('Totality ends in')).toBeVisible();
+  await setClock(page, '2027-08-02T10:01:00Z');
+  await expect(page.getByText('Eclipse passed')).toBeVisible();
+});
