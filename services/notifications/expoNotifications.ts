@@ -1,0 +1,67 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { PermissionState } from '../device/permission';
+import type { NotificationService } from './notifications';
+
+const CHANNEL_ID = 'eclipse';
+
+function toPermissionState({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionState {
+  // Android 13+ reports `denied` before the first prompt, so canAskAgain decides. It also reports
+  // `denied` with `granted` set when the permission is held but notifications are switched off.
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
+export const expoNotifications: NotificationService = {
+  async setChannelName(name) {
+    if (Platform.OS !== 'android') return;
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
+    });
+  },
+  getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
+  async requestPermission() {
+    return toPermissionState(
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+    );
+  },
+  async hasExactAlarmPermission() {
+    return (await Notifications.getExactAlarmPermissionsAsync()).granted;
+  },
+  async requestExactAlarmPermission() {
+    await Notifications.requestExactAlarmPermissionsAsync();
+  },
+  async listScheduledIds() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map(({ identifier }) => identifier);
+  },
+  async schedule({ id, timeMs, title, body, isTimeCritical }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: timeMs,
+        channelId: CHANNEL_ID,
+        delivery: isTimeCritical ? 'alarmClock' : 'bestEffort',
+      },
+    });
+  },
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  subscribeToTaps(listener) {
+    function consumeTap(): void {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(consumeTap);
+    // The tap that launched the app was emitted before any listener existed.
+    if (Notifications.getLastNotificationResponse()) consumeTap();
+    return () => subscription.remove();
+  },
+};
