@@ -1,0 +1,19 @@
+import { getCellId, getTown, loadTownTable, type Town } from '../../database/bundled/towns';
+import type { Place } from '../../database/place';
+import { findNearestTown } from './nearbyTowns';
+
+/** Covers the rounding of a town's coordinates in a shared link. */
+const SAME_LOCATION_RADIUS_KM = 0.1;
+
+function findTownByKey({ key, lat, lon }: Place): Town | null {
+  const [kind, id] = key.split(':');
+  if (kind !== 'town') return null;
+  const { cells, ids } = loadTownTable();
+  const index = cells[getCellId(lat, lon)]?.find((candidate) => String(ids[candidate]) === id);
+  return index === undefined ? null : getTown(index);
+}
+
+/** The bundled town that `place` is a stored copy of, or whose coordinates it has. */
+export function findTownAt(place: Place): Town | null {
+  return findTownByKey(place) ?? findNearestTown(place, SAME_LOCATION_RADIUS_KM)?.town ?? null;
+}
