@@ -1,0 +1,5 @@
+export type VibrationPattern = 'single' | 'urgent';
+
+export interface VibrationService {
+  vibrate(pattern: VibrationPattern): void;
+}
