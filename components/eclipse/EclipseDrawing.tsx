@@ -16,6 +16,11 @@ const EXTENT = 1.75;
 const FRAMED_TOTALITY_EXTENT = 2.2;
 /** Drawn below its true position, where it would hide the whole disk at sunrise and sunset. */
 const HORIZON_Y = 0.7;
+/** A soft halo, then a hairline that keeps a 99.9% crescent visible. */
+const CRESCENT_STROKES = [
+  ...[0.5, 0.4, 0.31, 0.23, 0.16, 0.1].map((strokeWidth) => ({ strokeWidth, strokeOpacity: 0.008 / strokeWidth })),
+  { strokeWidth: 0.03, strokeOpacity: 1 },
+];
 
 function HorizonGlow({ opacity }: { opacity: number }) {
   const gradientId = useId();
@@ -45,19 +50,11 @@ function Disks({ geometry }: { geometry: SkyGeometry }) {
       />
     );
   }
-  return (
-    <>
-      <Circle r={1} fill={SKY_COLORS.moon} />
-      {/* The stroke keeps a 99.9% crescent visible. */}
-      <Path
-        d={getVisibleSunPath(geometry)}
-        fill={SKY_COLORS.sun}
-        stroke={SKY_COLORS.sun}
-        strokeWidth={0.025}
-        strokeLinejoin="round"
-      />
-    </>
-  );
+  // The Moon is invisible against the sky, as it is in reality, so a crescent never reads as total.
+  const path = getVisibleSunPath(geometry);
+  return CRESCENT_STROKES.map((stroke) => (
+    <Path key={stroke.strokeWidth} d={path} fill={SKY_COLORS.sun} stroke={SKY_COLORS.sun} strokeLinejoin="round" {...stroke} />
+  ));
 }
 
 /** The deepest visible moment of the eclipse at a place, from its real geometry. */

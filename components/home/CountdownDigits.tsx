@@ -6,10 +6,13 @@ import { useRemainingTime } from '../eclipse/useCountdown';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
+/** Four groups of digits must stay apart on a 320 pt screen. */
+const MAX_DIGIT_SCALE = 1.1;
+
 function CountdownUnit({ value, label }: { value: string; label: string }) {
   return (
     <Column style={styles.unit}>
-      <Text variant="figureLarge">{value}</Text>
+      <Text variant="figureLarge" maxFontSizeMultiplier={MAX_DIGIT_SCALE}>{value}</Text>
       <Text variant="caption" color="muted">
         {label}
       </Text>
