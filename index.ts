@@ -2,11 +2,17 @@ import { registerApp } from './components/root/registerApp';
 import { createMmkvStore } from './database/mmkvStore';
 import { createSystemClock } from './services/clock/systemClock';
 import { systemDevice } from './services/device/systemDevice';
+import { expoKeepAwake } from './services/keepAwake/expoKeepAwake';
 import { expoLocation } from './services/location/expoLocation';
+import { expoSpeech } from './services/speech/expoSpeech';
+import { systemVibration } from './services/vibration/systemVibration';
 
 registerApp({
   clock: createSystemClock(),
   store: createMmkvStore('umbraline'),
   device: systemDevice,
   location: expoLocation,
+  speech: expoSpeech,
+  vibration: systemVibration,
+  keepAwake: expoKeepAwake,
 });

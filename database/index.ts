@@ -1,3 +1,4 @@
+import { openCueState } from './cueState';
 import type { KeyValueStore } from './keyValueStore';
 import { openComparisons, openSelections } from './plans';
 import { createRecordStorage } from './recordStorage';
@@ -10,6 +11,7 @@ export function openDatabase(store: KeyValueStore, deviceLocale: LocaleSettings)
     settings: openSettings(storage, deviceLocale),
     selections: openSelections(storage),
     comparisons: openComparisons(storage),
+    cueState: openCueState(storage),
   };
 }
 

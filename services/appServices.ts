@@ -1,7 +1,10 @@
 import type { KeyValueStore } from '../database/keyValueStore';
 import type { Clock } from './clock/clock';
 import type { DeviceService } from './device/device';
+import type { KeepAwakeService } from './keepAwake/keepAwake';
 import type { LocationService } from './location/location';
+import type { SpeechService } from './speech/speech';
+import type { VibrationService } from './vibration/vibration';
 
 /** Every external dependency of the app. Each entry point supplies one complete set. */
 export interface AppServices {
@@ -9,4 +12,7 @@ export interface AppServices {
   store: KeyValueStore;
   device: DeviceService;
   location: LocationService;
+  speech: SpeechService;
+  vibration: VibrationService;
+  keepAwake: KeepAwakeService;
 }

@@ -18,7 +18,10 @@ const FRAMED_TOTALITY_EXTENT = 2.2;
 const HORIZON_Y = 0.7;
 /** A soft halo, then a hairline that keeps a 99.9% crescent visible. */
 const CRESCENT_STROKES = [
-  ...[0.5, 0.4, 0.31, 0.23, 0.16, 0.1].map((strokeWidth) => ({ strokeWidth, strokeOpacity: 0.008 / strokeWidth })),
+  ...[0.5, 0.4, 0.31, 0.23, 0.16, 0.1].map((strokeWidth) => ({
+    strokeWidth,
+    strokeOpacity: 0.008 / strokeWidth,
+  })),
   { strokeWidth: 0.03, strokeOpacity: 1 },
 ];
 
@@ -53,7 +56,14 @@ function Disks({ geometry }: { geometry: SkyGeometry }) {
   // The Moon is invisible against the sky, as it is in reality, so a crescent never reads as total.
   const path = getVisibleSunPath(geometry);
   return CRESCENT_STROKES.map((stroke) => (
-    <Path key={stroke.strokeWidth} d={path} fill={SKY_COLORS.sun} stroke={SKY_COLORS.sun} strokeLinejoin="round" {...stroke} />
+    <Path
+      key={stroke.strokeWidth}
+      d={path}
+      fill={SKY_COLORS.sun}
+      stroke={SKY_COLORS.sun}
+      strokeLinejoin="round"
+      {...stroke}
+    />
   ));
 }
 

@@ -12,7 +12,9 @@ const MAX_DIGIT_SCALE = 1.1;
 function CountdownUnit({ value, label }: { value: string; label: string }) {
   return (
     <Column style={styles.unit}>
-      <Text variant="figureLarge" maxFontSizeMultiplier={MAX_DIGIT_SCALE}>{value}</Text>
+      <Text variant="figureLarge" maxFontSizeMultiplier={MAX_DIGIT_SCALE}>
+        {value}
+      </Text>
       <Text variant="caption" color="muted">
         {label}
       </Text>

@@ -14,21 +14,41 @@ function checkPlatform(platform: 'ios' | 'android'): void {
   const bundleNames = readdirSync(directory).filter((name) => !name.endsWith('.map'));
   assert.equal(bundleNames.length, 1, `Expected one bundle in ${directory}`);
   const bundlePath = join(directory, bundleNames[0]!);
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sources: string[];
+  };
   const findSources = (pattern: RegExp) => sources.filter((source) => pattern.test(source));
 
   assert.deepEqual(findSources(/^\/index\.ts$/), ['/index.ts'], 'The live entry must be bundled');
-  assert.deepEqual(findSources(/^\/(dev|__tests__)\//), [], 'dev/ and __tests__/ must not be bundled');
-  assert.deepEqual(findSources(/lucide-react-native(\.mjs|.*\/icons\/index)/), [], 'Icons must be imported one by one');
-  assert.equal(findSources(/@expo-google-fonts\/(inter|fraunces)\/.*\.ttf$/).length, Object.keys(FONTS).length, 'Only FONTS must be bundled');
+  assert.deepEqual(
+    findSources(/^\/(dev|__tests__)\//),
+    [],
+    'dev/ and __tests__/ must not be bundled',
+  );
+  assert.deepEqual(
+    findSources(/lucide-react-native(\.mjs|.*\/icons\/index)/),
+    [],
+    'Icons must be imported one by one',
+  );
+  assert.equal(
+    findSources(/@expo-google-fonts\/(inter|fraunces)\/.*\.ttf$/).length,
+    Object.keys(FONTS).length,
+    'Only FONTS must be bundled',
+  );
 
   const { size } = statSync(bundlePath);
   assert.ok(size < MAX_BUNDLE_BYTES, `${bundlePath} is ${size} bytes, limit ${MAX_BUNDLE_BYTES}`);
-  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules, none from dev/`);
+  console.log(
+    `${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules, none from dev/`,
+  );
 }
 
 // Hermes ships no compiler for Linux on Arm, so the size check applies to the JavaScript there.
-const bytecodeFlag = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
-execSync(`expo export --platform ios --platform android --source-maps --output-dir ${OUTPUT_DIRECTORY} ${bytecodeFlag}`, { stdio: 'inherit' });
+const bytecodeFlag =
+  process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+execSync(
+  `expo export --platform ios --platform android --source-maps --output-dir ${OUTPUT_DIRECTORY} ${bytecodeFlag}`,
+  { stdio: 'inherit' },
+);
 checkPlatform('ios');
 checkPlatform('android');

@@ -1,12 +1,18 @@
 import type { AppServices } from '../../services/appServices';
 import { devClock } from './clock';
 import { devDevice } from './device';
+import { devKeepAwake } from './keepAwake';
 import { devLocation } from './location';
+import { devSpeech } from './speech';
 import { devKeyValueStore } from './store';
+import { devVibration } from './vibration';
 
 export const devServices: AppServices = {
   clock: devClock,
   store: devKeyValueStore,
   device: devDevice,
   location: devLocation,
+  speech: devSpeech,
+  vibration: devVibration,
+  keepAwake: devKeepAwake,
 };
