@@ -1,0 +1,48 @@
+import { defineTranslations } from './defineTranslations';
+
+export const onboarding = defineTranslations({
+  en: {
+    step: 'Step {{step}} of {{total}}',
+    promise: 'Works offline. No account, no tracking.',
+    safety: {
+      title: 'Your eyes come first',
+      body: 'Three rules keep an eclipse safe to watch.',
+      glassesOn: 'Glasses on',
+      glassesOff: 'Glasses off',
+    },
+    place: { title: 'Where will you be?', body: 'You can change this at any time.' },
+  },
+  es: {
+    step: 'Paso {{step}} de {{total}}',
+    promise: 'Funciona sin conexión. Sin cuenta ni rastreo.',
+    safety: {
+      title: 'Tus ojos, lo primero',
+      body: 'Tres reglas para ver un eclipse sin riesgo.',
+      glassesOn: 'Con gafas',
+      glassesOff: 'Sin gafas',
+    },
+    place: { title: '¿Dónde estarás?', body: 'Puedes cambiarlo cuando quieras.' },
+  },
+  pt: {
+    step: 'Passo {{step}} de {{total}}',
+    promise: 'Funciona sem rede. Sem conta nem rastreio.',
+    safety: {
+      title: 'Primeiro, os seus olhos',
+      body: 'Três regras para ver um eclipse em segurança.',
+      glassesOn: 'Com óculos',
+      glassesOff: 'Sem óculos',
+    },
+    place: { title: 'Onde vai estar?', body: 'Pode mudar a qualquer momento.' },
+  },
+  ro: {
+    step: 'Pasul {{step}} din {{total}}',
+    promise: 'Merge offline. Fără cont, fără urmărire.',
+    safety: {
+      title: 'Mai întâi, ochii tăi',
+      body: 'Trei reguli ca să privești eclipsa în siguranță.',
+      glassesOn: 'Cu ochelari',
+      glassesOff: 'Fără ochelari',
+    },
+    place: { title: 'Unde vei fi?', body: 'Poți schimba oricând.' },
+  },
+});
