@@ -4,6 +4,8 @@ import { createSystemClock } from './services/clock/systemClock';
 import { systemDevice } from './services/device/systemDevice';
 import { expoKeepAwake } from './services/keepAwake/expoKeepAwake';
 import { expoLocation } from './services/location/expoLocation';
+import { expoNotifications } from './services/notifications/expoNotifications';
+import { createOpenMeteoPlaceSearch } from './services/search/openMeteoPlaceSearch';
 import { expoSpeech } from './services/speech/expoSpeech';
 import { systemVibration } from './services/vibration/systemVibration';
 
@@ -15,4 +17,6 @@ registerApp({
   speech: expoSpeech,
   vibration: systemVibration,
   keepAwake: expoKeepAwake,
+  notifications: expoNotifications,
+  placeSearch: createOpenMeteoPlaceSearch(),
 });

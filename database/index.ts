@@ -2,6 +2,8 @@ import { openCueState } from './cueState';
 import type { KeyValueStore } from './keyValueStore';
 import { openComparisons, openSelections } from './plans';
 import { createRecordStorage } from './recordStorage';
+import { openReminders } from './reminders';
+import { openSavedSpotsLazily } from './savedSpots';
 import { openSettings, type LocaleSettings } from './settings';
 
 export function openDatabase(store: KeyValueStore, deviceLocale: LocaleSettings) {
@@ -11,6 +13,8 @@ export function openDatabase(store: KeyValueStore, deviceLocale: LocaleSettings)
     settings: openSettings(storage, deviceLocale),
     selections: openSelections(storage),
     comparisons: openComparisons(storage),
+    reminders: openReminders(storage),
+    getSavedSpots: openSavedSpotsLazily(storage),
     cueState: openCueState(storage),
   };
 }

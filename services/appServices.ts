@@ -3,6 +3,8 @@ import type { Clock } from './clock/clock';
 import type { DeviceService } from './device/device';
 import type { KeepAwakeService } from './keepAwake/keepAwake';
 import type { LocationService } from './location/location';
+import type { NotificationService } from './notifications/notifications';
+import type { PlaceSearch } from './search/placeSearch';
 import type { SpeechService } from './speech/speech';
 import type { VibrationService } from './vibration/vibration';
 
@@ -15,4 +17,6 @@ export interface AppServices {
   speech: SpeechService;
   vibration: VibrationService;
   keepAwake: KeepAwakeService;
+  notifications: NotificationService;
+  placeSearch: PlaceSearch;
 }

@@ -3,6 +3,8 @@ import { devClock } from './clock';
 import { devDevice } from './device';
 import { devKeepAwake } from './keepAwake';
 import { devLocation } from './location';
+import { devNotifications } from './notifications';
+import { devPlaceSearch } from './placeSearch';
 import { devSpeech } from './speech';
 import { devKeyValueStore } from './store';
 import { devVibration } from './vibration';
@@ -15,4 +17,6 @@ export const devServices: AppServices = {
   speech: devSpeech,
   vibration: devVibration,
   keepAwake: devKeepAwake,
+  notifications: devNotifications,
+  placeSearch: devPlaceSearch,
 };
