@@ -1,6 +1,7 @@
 import { registerApp } from './components/root/registerApp';
 import { createMmkvStore } from './database/mmkvStore';
 import { createSystemClock } from './services/clock/systemClock';
+import { expoConnectivity } from './services/connectivity/expoConnectivity';
 import { systemDevice } from './services/device/systemDevice';
 import { expoKeepAwake } from './services/keepAwake/expoKeepAwake';
 import { expoLocation } from './services/location/expoLocation';
@@ -8,6 +9,7 @@ import { expoNotifications } from './services/notifications/expoNotifications';
 import { createOpenMeteoPlaceSearch } from './services/search/openMeteoPlaceSearch';
 import { expoSpeech } from './services/speech/expoSpeech';
 import { systemVibration } from './services/vibration/systemVibration';
+import { createOpenMeteoForecast } from './services/weather/openMeteoForecast';
 
 registerApp({
   clock: createSystemClock(),
@@ -19,4 +21,6 @@ registerApp({
   keepAwake: expoKeepAwake,
   notifications: expoNotifications,
   placeSearch: createOpenMeteoPlaceSearch(),
+  forecast: createOpenMeteoForecast(),
+  connectivity: expoConnectivity,
 });

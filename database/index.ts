@@ -1,4 +1,5 @@
 import { openCueState } from './cueState';
+import { openForecastCache } from './forecastCache';
 import type { KeyValueStore } from './keyValueStore';
 import { openComparisons, openSelections } from './plans';
 import { createRecordStorage } from './recordStorage';
@@ -16,6 +17,7 @@ export function openDatabase(store: KeyValueStore, deviceLocale: LocaleSettings)
     reminders: openReminders(storage),
     getSavedSpots: openSavedSpotsLazily(storage),
     cueState: openCueState(storage),
+    forecasts: openForecastCache(store),
   };
 }
 

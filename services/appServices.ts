@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '../database/keyValueStore';
 import type { Clock } from './clock/clock';
+import type { ConnectivityService } from './connectivity/connectivity';
 import type { DeviceService } from './device/device';
 import type { KeepAwakeService } from './keepAwake/keepAwake';
 import type { LocationService } from './location/location';
@@ -7,6 +8,7 @@ import type { NotificationService } from './notifications/notifications';
 import type { PlaceSearch } from './search/placeSearch';
 import type { SpeechService } from './speech/speech';
 import type { VibrationService } from './vibration/vibration';
+import type { ForecastService } from './weather/forecastService';
 
 /** Every external dependency of the app. Each entry point supplies one complete set. */
 export interface AppServices {
@@ -19,4 +21,6 @@ export interface AppServices {
   keepAwake: KeepAwakeService;
   notifications: NotificationService;
   placeSearch: PlaceSearch;
+  forecast: ForecastService;
+  connectivity: ConnectivityService;
 }

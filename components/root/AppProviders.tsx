@@ -7,6 +7,7 @@ import type { AppServices } from '../../services/appServices';
 import { AppContext } from './appContext';
 import { AppThemeProvider } from './AppThemeProvider';
 import { LocaleProvider } from './LocaleProvider';
+import { useRefetchTriggers } from './useRefetchTriggers';
 
 function createQueryClient(): QueryClient {
   // By default an offline query pauses instead of failing, and retries outlast REQUEST_TIMEOUT_MS.
@@ -20,6 +21,7 @@ export function AppProviders({
   services: AppServices;
   children: ReactNode;
 }) {
+  useRefetchTriggers(services.connectivity);
   const [queryClient] = useState(createQueryClient);
   const [context] = useState(() => ({
     services,

@@ -16,6 +16,7 @@ import { search } from './search';
 import { sky } from './sky';
 import { skyStages } from './skyStages';
 import { spotDetail } from './spotDetail';
+import { weather } from './weather';
 
 /** Each property name is the first segment of its translation keys, as in `eclipse.passed`. */
 export const TRANSLATIONS = {
@@ -37,4 +38,5 @@ export const TRANSLATIONS = {
   sky,
   skyStages,
   spotDetail,
+  weather,
 };

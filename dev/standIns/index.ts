@@ -1,6 +1,8 @@
 import type { AppServices } from '../../services/appServices';
 import { devClock } from './clock';
+import { devConnectivity } from './connectivity';
 import { devDevice } from './device';
+import { devForecast } from './forecast';
 import { devKeepAwake } from './keepAwake';
 import { devLocation } from './location';
 import { devNotifications } from './notifications';
@@ -19,4 +21,6 @@ export const devServices: AppServices = {
   keepAwake: devKeepAwake,
   notifications: devNotifications,
   placeSearch: devPlaceSearch,
+  forecast: devForecast,
+  connectivity: devConnectivity,
 };
