@@ -10,6 +10,7 @@ import { createOpenMeteoPlaceSearch } from './services/search/openMeteoPlaceSear
 import { expoSpeech } from './services/speech/expoSpeech';
 import { systemVibration } from './services/vibration/systemVibration';
 import { createOpenMeteoForecast } from './services/weather/openMeteoForecast';
+import { systemWidget } from './services/widget/systemWidget';
 
 registerApp({
   clock: createSystemClock(),
@@ -23,4 +24,5 @@ registerApp({
   placeSearch: createOpenMeteoPlaceSearch(),
   forecast: createOpenMeteoForecast(),
   connectivity: expoConnectivity,
+  widget: systemWidget,
 });

@@ -6,6 +6,7 @@ import { StorageBanner } from '../components/root/StorageBanner';
 import { useAppFonts } from '../components/root/useAppFonts';
 import { useColors } from '../components/ui/theme';
 import { ToastProvider } from '../components/ui/Toast';
+import { useWidgetSync } from '../components/widget/useWidgetSync';
 
 export { ErrorScreen as ErrorBoundary } from '../components/root/ErrorScreen';
 
@@ -15,6 +16,7 @@ export default function RootLayout() {
   const colors = useColors();
   const areFontsReady = useAppFonts();
   const isOnboarded = useOptionalSelection() !== null;
+  useWidgetSync();
 
   useEffect(() => {
     if (areFontsReady) void SplashScreen.hideAsync();

@@ -9,6 +9,7 @@ import type { PlaceSearch } from './search/placeSearch';
 import type { SpeechService } from './speech/speech';
 import type { VibrationService } from './vibration/vibration';
 import type { ForecastService } from './weather/forecastService';
+import type { WidgetService } from './widget/widget';
 
 /** Every external dependency of the app. Each entry point supplies one complete set. */
 export interface AppServices {
@@ -23,4 +24,5 @@ export interface AppServices {
   placeSearch: PlaceSearch;
   forecast: ForecastService;
   connectivity: ConnectivityService;
+  widget: WidgetService;
 }

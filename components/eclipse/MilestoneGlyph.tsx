@@ -4,22 +4,14 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { SKY_COLORS } from '../../constants/theme';
-import { MS_PER_MINUTE } from '../../constants/units';
-import { getSkyGeometry, type Milestone } from '../../services/eclipse';
+import type { Milestone } from '../../services/eclipse';
 import { getVisibleSunPath } from '../../services/eclipse/crescent';
+import { getMilestoneGeometry } from '../../services/eclipse/milestoneGeometry';
 import type { Observation } from '../../services/places/observation';
 import { Icon } from '../ui/Icon';
 import { useColors, useThemeName } from '../ui/theme';
 
 const SIZE = 22;
-/** At C1 and C4 the disks only touch, so their glyphs show a moment this far inside the eclipse. */
-const CONTACT_INSET_MS = 12 * MS_PER_MINUTE;
-
-function getDepictedTimeMs({ id, timeMs }: Milestone, maxMs: number): number {
-  if (id === 'c1') return Math.min(timeMs + CONTACT_INSET_MS, maxMs);
-  if (id === 'c4') return Math.max(timeMs - CONTACT_INSET_MS, maxMs);
-  return timeMs;
-}
 
 export function MilestoneGlyph({
   observation,
@@ -35,14 +27,8 @@ export function MilestoneGlyph({
     return <Icon icon={id === 'sunrise' ? Sunrise : Sunset} size={SIZE} color="accent" />;
   }
 
-  const { eventId, place, circumstances } = observation;
-  const geometry = getSkyGeometry(
-    eventId,
-    place,
-    getDepictedTimeMs(milestone, circumstances.max ?? milestone.timeMs),
-  );
-  const isTotality = circumstances.status === 'total' && id !== 'c1' && id !== 'c4';
-  const beadAngle = Math.atan2(-geometry.moonY, -geometry.moonX);
+  const { place, circumstances } = observation;
+  const { geometry, isTotality, beadAngle } = getMilestoneGeometry(circumstances, place, milestone);
   return (
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE} viewBox="-1.35 -1.35 2.7 2.7">

@@ -6,6 +6,7 @@ import { eclipse } from './eclipse';
 import { format } from './format';
 import { glasses } from './glasses';
 import { home } from './home';
+import { map } from './map';
 import { more } from './more';
 import { onboarding } from './onboarding';
 import { queryErrors } from './queryErrors';
@@ -17,6 +18,7 @@ import { sky } from './sky';
 import { skyStages } from './skyStages';
 import { spotDetail } from './spotDetail';
 import { weather } from './weather';
+import { widget } from './widget';
 
 /** Each property name is the first segment of its translation keys, as in `eclipse.passed`. */
 export const TRANSLATIONS = {
@@ -28,6 +30,7 @@ export const TRANSLATIONS = {
   format,
   glasses,
   home,
+  map,
   more,
   onboarding,
   queryErrors,
@@ -39,4 +42,5 @@ export const TRANSLATIONS = {
   skyStages,
   spotDetail,
   weather,
+  widget,
 };

@@ -10,6 +10,7 @@ import { devPlaceSearch } from './placeSearch';
 import { devSpeech } from './speech';
 import { devKeyValueStore } from './store';
 import { devVibration } from './vibration';
+import { devWidget } from './widget';
 
 export const devServices: AppServices = {
   clock: devClock,
@@ -23,4 +24,5 @@ export const devServices: AppServices = {
   placeSearch: devPlaceSearch,
   forecast: devForecast,
   connectivity: devConnectivity,
+  widget: devWidget,
 };
