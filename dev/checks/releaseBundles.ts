@@ -1,7 +1,7 @@
 /** Exports the iOS and Android release bundles and checks their contents and size. */
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { FONTS } from '../../constants/theme';
@@ -9,14 +9,20 @@ import { FONTS } from '../../constants/theme';
 const OUTPUT_DIRECTORY = 'dist';
 const MAX_BUNDLE_BYTES = 12_000_000;
 
-function checkPlatform(platform: 'ios' | 'android'): void {
-  const directory = join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
-  const bundleNames = readdirSync(directory).filter((name) => !name.endsWith('.map'));
-  assert.equal(bundleNames.length, 1, `Expected one bundle in ${directory}`);
-  const bundlePath = join(directory, bundleNames[0]!);
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
-  };
+type Platform = 'ios' | 'android';
+
+interface ExportMetadata {
+  fileMetadata: Record<Platform, { bundle: string; assets: { ext: string }[] }>;
+}
+
+function readOutputJson<Content>(relativePath: string): Content {
+  return JSON.parse(readFileSync(join(OUTPUT_DIRECTORY, relativePath), 'utf8')) as Content;
+}
+
+function checkPlatform(platform: Platform): void {
+  const { bundle, assets } = readOutputJson<ExportMetadata>('metadata.json').fileMetadata[platform];
+  const bundlePath = join(OUTPUT_DIRECTORY, bundle);
+  const { sources } = readOutputJson<{ sources: string[] }>(`${bundle}.map`);
   const findSources = (pattern: RegExp) => sources.filter((source) => pattern.test(source));
 
   assert.deepEqual(findSources(/^\/index\.ts$/), ['/index.ts'], 'The live entry must be bundled');
@@ -31,7 +37,7 @@ function checkPlatform(platform: 'ios' | 'android'): void {
     'Icons must be imported one by one',
   );
   assert.equal(
-    findSources(/@expo-google-fonts\/(inter|fraunces)\/.*\.ttf$/).length,
+    assets.filter(({ ext }) => ext === 'ttf').length,
     Object.keys(FONTS).length,
     'Only FONTS must be bundled',
   );
