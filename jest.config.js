@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
+  'lineclip',
 ];
 
 function createProject(displayName, platform, testMatch, setupFiles) {

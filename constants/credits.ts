@@ -7,7 +7,7 @@ export const CREDITS = [
     text: 'Pleiades (CC BY 3.0) · GeoNames (CC BY 4.0) · © OpenStreetMap contributors (ODbL)',
   },
   { subject: 'zones', text: '© OpenStreetMap contributors (ODbL) · IANA tz' },
-  { subject: 'coasts', text: 'Natural Earth' },
+  { subject: 'coasts', text: '© OpenStreetMap contributors (ODbL) · Natural Earth' },
   {
     subject: 'cloud',
     text: 'Contains modified Copernicus Climate Change Service information (ERA5)',
