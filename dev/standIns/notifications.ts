@@ -52,6 +52,7 @@ export const devNotifications: NotificationService = {
   async requestExactAlarmPermission() {
     await requestDevPermission('exactAlarms');
   },
+  subscribeToPermissionChanges: (listener) => permissionStore.subscribe(listener),
   listScheduledIds: () =>
     Promise.resolve(notificationStore.getState().scheduled.map(({ id }) => id)),
   schedule(notification) {

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { PermissionState } from '../device/permission';
 import type { NotificationService } from './notifications';
@@ -36,6 +36,13 @@ export const expoNotifications: NotificationService = {
   },
   async requestExactAlarmPermission() {
     await Notifications.requestExactAlarmPermissionsAsync();
+  },
+  subscribeToPermissionChanges(listener) {
+    // Neither system has a change event, but its prompts and settings both deactivate the app.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
   },
   async listScheduledIds() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();

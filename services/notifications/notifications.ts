@@ -21,6 +21,8 @@ export interface NotificationService {
   hasExactAlarmPermission(): Promise<boolean>;
   /** Opens Android's "Alarms & reminders" setting and resolves when the user returns. */
   requestExactAlarmPermission(): Promise<void>;
+  /** Calls `listener` whenever either permission may have changed. */
+  subscribeToPermissionChanges(listener: () => void): () => void;
   listScheduledIds(): Promise<string[]>;
   /** Replaces a scheduled notification with the same id. */
   schedule(notification: LocalNotification): Promise<void>;
