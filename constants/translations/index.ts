@@ -6,17 +6,23 @@ import { eclipse } from './eclipse';
 import { format } from './format';
 import { glasses } from './glasses';
 import { home } from './home';
+import { horizon } from './horizon';
 import { map } from './map';
 import { more } from './more';
 import { onboarding } from './onboarding';
 import { queryErrors } from './queryErrors';
+import { rating } from './rating';
+import { reminders } from './reminders';
 import { safety } from './safety';
 import { safetyGate } from './safetyGate';
 import { savedSpots } from './savedSpots';
 import { search } from './search';
 import { sky } from './sky';
 import { skyStages } from './skyStages';
+import { skyline } from './skyline';
 import { spotDetail } from './spotDetail';
+import { spots } from './spots';
+import { travel } from './travel';
 import { weather } from './weather';
 import { widget } from './widget';
 
@@ -30,17 +36,23 @@ export const TRANSLATIONS = {
   format,
   glasses,
   home,
+  horizon,
   map,
   more,
   onboarding,
   queryErrors,
+  rating,
+  reminders,
   safety,
   safetyGate,
   savedSpots,
   search,
   sky,
   skyStages,
+  skyline,
   spotDetail,
+  spots,
+  travel,
   weather,
   widget,
 };
