@@ -6,6 +6,7 @@ import { systemDevice } from './services/device/systemDevice';
 import { expoKeepAwake } from './services/keepAwake/expoKeepAwake';
 import { expoLocation } from './services/location/expoLocation';
 import { expoNotifications } from './services/notifications/expoNotifications';
+import { expoOrientation } from './services/orientation/expoOrientation';
 import { createOpenMeteoPlaceSearch } from './services/search/openMeteoPlaceSearch';
 import { expoSpeech } from './services/speech/expoSpeech';
 import { systemVibration } from './services/vibration/systemVibration';
@@ -25,4 +26,5 @@ registerApp({
   forecast: createOpenMeteoForecast(),
   connectivity: expoConnectivity,
   widget: systemWidget,
+  orientation: expoOrientation,
 });

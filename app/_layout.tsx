@@ -2,6 +2,8 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useOptionalSelection } from '../components/plans/useSelection';
+import { NotificationTapHandler } from '../components/reminders/NotificationTapHandler';
+import { ReminderSyncProvider } from '../components/reminders/ReminderSyncProvider';
 import { StorageBanner } from '../components/root/StorageBanner';
 import { useAppFonts } from '../components/root/useAppFonts';
 import { useColors } from '../components/ui/theme';
@@ -25,14 +27,22 @@ export default function RootLayout() {
   if (!areFontsReady) return null;
   return (
     <ToastProvider>
-      <StorageBanner />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      >
-        <Stack.Protected guard={isOnboarded} redirectTo="/onboarding">
-          <Stack.Screen name="(tabs)" />
-        </Stack.Protected>
-      </Stack>
+      <ReminderSyncProvider>
+        <StorageBanner />
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        >
+          <Stack.Protected guard={isOnboarded} redirectTo="/onboarding">
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="horizon" />
+            <Stack.Screen name="reminders" />
+          </Stack.Protected>
+        </Stack>
+        {isOnboarded && <NotificationTapHandler />}
+      </ReminderSyncProvider>{' '}
     </ToastProvider>
   );
 }

@@ -5,6 +5,7 @@ import type { DeviceService } from './device/device';
 import type { KeepAwakeService } from './keepAwake/keepAwake';
 import type { LocationService } from './location/location';
 import type { NotificationService } from './notifications/notifications';
+import type { OrientationService } from './orientation/orientation';
 import type { PlaceSearch } from './search/placeSearch';
 import type { SpeechService } from './speech/speech';
 import type { VibrationService } from './vibration/vibration';
@@ -25,4 +26,5 @@ export interface AppServices {
   forecast: ForecastService;
   connectivity: ConnectivityService;
   widget: WidgetService;
+  orientation: OrientationService;
 }

@@ -11,6 +11,8 @@ import { PlaceHero } from '../../components/eclipse/PlaceHero';
 import { HomeCountdown } from '../../components/home/HomeCountdown';
 import { EventSelector } from '../../components/plans/EventSelector';
 import { useSelection } from '../../components/plans/useSelection';
+import { RemindersRow } from '../../components/reminders/RemindersRow';
+import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { TwilightBackdrop } from '../../components/ui/TwilightBackdrop';
@@ -30,7 +32,10 @@ export default function HomeRoute() {
       <PlaceHero observation={observation} onChangePlace={openSearch} />
       <HomeCountdown circumstances={circumstances} />
       <EdgeNotice observation={observation} />
-      <LowSunNotice circumstances={circumstances} />
+      <LowSunNotice
+        circumstances={circumstances}
+        action={{ label: t('horizon.title'), onPress: () => router.navigate('/horizon') }}
+      />
       {circumstances.status === 'none' ? (
         <NotVisibleNotice
           circumstances={circumstances}
@@ -40,6 +45,9 @@ export default function HomeRoute() {
         <>
           <CircumstanceStats circumstances={circumstances} />
           <ContactTable observation={observation} />
+          <Card padding="list">
+            <RemindersRow observation={observation} />
+          </Card>
         </>
       )}
     </Screen>

@@ -6,6 +6,7 @@ import { devForecast } from './forecast';
 import { devKeepAwake } from './keepAwake';
 import { devLocation } from './location';
 import { devNotifications } from './notifications';
+import { devOrientation } from './orientation';
 import { devPlaceSearch } from './placeSearch';
 import { devSpeech } from './speech';
 import { devKeyValueStore } from './store';
@@ -25,4 +26,5 @@ export const devServices: AppServices = {
   forecast: devForecast,
   connectivity: devConnectivity,
   widget: devWidget,
+  orientation: devOrientation,
 };
