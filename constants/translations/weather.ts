@@ -19,6 +19,36 @@ export const weather = defineTranslations({
     },
     sample: 'Sample data',
     credit: 'Based on Open-Meteo.com',
+    loading: 'Getting the forecast…',
+    updating: 'Updating the forecast…',
+    unavailable: 'Weather unavailable offline',
+    outdated: 'Showing the last saved forecast',
+    failure: {
+      offline: 'There is no connection. The forecast updates when you are back online.',
+      timeout: 'The forecast took too long to arrive. The signal may be weak.',
+      rejected: 'The forecast service is busy or refused the request. Wait a minute.',
+      invalidResponse: 'The forecast service sent a reply that could not be read.',
+    },
+    upcoming: {
+      title: 'Forecast available from {{date}}',
+      body: 'Until then, past years are the best guide.',
+    },
+    closed: {
+      title: 'This eclipse has passed',
+      body: 'These are long-term averages, not the weather on the day.',
+    },
+    noValues: {
+      title: 'No forecast for the eclipse hour yet',
+      body: 'The forecast service has no cloud figures for it. Check again in a few hours.',
+    },
+    comparison: {
+      title: 'Side by side',
+      subtitle: 'Cloud at the places you compare, clearest first',
+      empty: 'Add places to your comparison to see which has the least cloud.',
+      selected: 'your place',
+      average: '{{month}} average',
+      add: 'Add a place',
+    },
   },
   es: {
     stat: { forecast: 'Nubes previstas', history: 'Nubes en {{month}}', unknown: 'Nubes' },
@@ -38,6 +68,37 @@ export const weather = defineTranslations({
     },
     sample: 'Datos de ejemplo',
     credit: 'Basado en Open-Meteo.com',
+    loading: 'Obteniendo la previsión…',
+    updating: 'Actualizando la previsión…',
+    unavailable: 'Tiempo no disponible sin conexión',
+    outdated: 'Se muestra la última previsión guardada',
+    failure: {
+      offline: 'No hay conexión. La previsión se actualizará cuando la recuperes.',
+      timeout: 'La previsión ha tardado demasiado. Puede que haya poca cobertura.',
+      rejected:
+        'El servicio de previsión está saturado o ha rechazado la solicitud. Espera un minuto.',
+      invalidResponse: 'El servicio de previsión ha enviado una respuesta ilegible.',
+    },
+    upcoming: {
+      title: 'Previsión disponible a partir del {{date}}',
+      body: 'Hasta entonces, la mejor guía son los años anteriores.',
+    },
+    closed: {
+      title: 'Este eclipse ya ha pasado',
+      body: 'Son medias de varios años, no el tiempo que hizo ese día.',
+    },
+    noValues: {
+      title: 'Aún no hay previsión para la hora del eclipse',
+      body: 'El servicio de previsión no tiene datos de nubes para esa hora. Vuelve a mirar en unas horas.',
+    },
+    comparison: {
+      title: 'Lado a lado',
+      subtitle: 'Nubes en los lugares que comparas, de menos a más',
+      empty: 'Añade lugares a tu comparación para ver cuál tiene menos nubes.',
+      selected: 'tu lugar',
+      average: 'media de {{month}}',
+      add: 'Añadir un lugar',
+    },
   },
   pt: {
     stat: { forecast: 'Nuvens previstas', history: 'Nuvens em {{month}}', unknown: 'Nuvens' },
@@ -57,6 +118,36 @@ export const weather = defineTranslations({
     },
     sample: 'Dados de exemplo',
     credit: 'Com base em Open-Meteo.com',
+    loading: 'A obter a previsão…',
+    updating: 'A atualizar a previsão…',
+    unavailable: 'Meteorologia indisponível sem ligação',
+    outdated: 'A mostrar a última previsão guardada',
+    failure: {
+      offline: 'Não há ligação. A previsão é atualizada quando a recuperar.',
+      timeout: 'A previsão demorou demasiado. O sinal pode estar fraco.',
+      rejected: 'O serviço de previsão está ocupado ou recusou o pedido. Aguarde um minuto.',
+      invalidResponse: 'O serviço de previsão enviou uma resposta ilegível.',
+    },
+    upcoming: {
+      title: 'Previsão disponível a partir de {{date}}',
+      body: 'Até lá, os anos anteriores são o melhor guia.',
+    },
+    closed: {
+      title: 'Este eclipse já passou',
+      body: 'São médias de vários anos, não o tempo que fez nesse dia.',
+    },
+    noValues: {
+      title: 'Ainda não há previsão para a hora do eclipse',
+      body: 'O serviço de previsão não tem dados de nuvens para essa hora. Volte a ver daqui a umas horas.',
+    },
+    comparison: {
+      title: 'Lado a lado',
+      subtitle: 'Nuvens nos locais que compara, do mais limpo ao mais nublado',
+      empty: 'Adicione locais à comparação para ver qual tem menos nuvens.',
+      selected: 'o seu local',
+      average: 'média de {{month}}',
+      add: 'Adicionar um local',
+    },
   },
   ro: {
     stat: { forecast: 'Nori prognozați', history: 'Nori în {{month}}', unknown: 'Nori' },
@@ -77,5 +168,35 @@ export const weather = defineTranslations({
     },
     sample: 'Date de exemplu',
     credit: 'Pe baza Open-Meteo.com',
+    loading: 'Se încarcă prognoza…',
+    updating: 'Se actualizează prognoza…',
+    unavailable: 'Vremea nu este disponibilă offline',
+    outdated: 'Se afișează ultima prognoză salvată',
+    failure: {
+      offline: 'Nu există conexiune. Prognoza se actualizează când revii online.',
+      timeout: 'Prognoza a întârziat prea mult. Semnalul poate fi slab.',
+      rejected: 'Serviciul de prognoză este ocupat sau a refuzat cererea. Așteaptă un minut.',
+      invalidResponse: 'Serviciul de prognoză a trimis un răspuns care nu a putut fi citit.',
+    },
+    upcoming: {
+      title: 'Prognoză disponibilă din {{date}}',
+      body: 'Până atunci, anii trecuți sunt cel mai bun reper.',
+    },
+    closed: {
+      title: 'Această eclipsă a trecut',
+      body: 'Acestea sunt medii pe mai mulți ani, nu vremea din acea zi.',
+    },
+    noValues: {
+      title: 'Încă nu există prognoză pentru ora eclipsei',
+      body: 'Serviciul de prognoză nu are date despre nori pentru acea oră. Verifică din nou peste câteva ore.',
+    },
+    comparison: {
+      title: 'În comparație',
+      subtitle: 'Norii din locurile comparate, de la cel mai senin',
+      empty: 'Adaugă locuri în comparație ca să vezi care are cei mai puțini nori.',
+      selected: 'locul tău',
+      average: 'media lunii {{month}}',
+      add: 'Adaugă un loc',
+    },
   },
 });
