@@ -2,13 +2,13 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CircumstanceStats } from '../../components/eclipse/CircumstanceStats';
 import { ContactTable } from '../../components/eclipse/ContactTable';
 import { EdgeNotice } from '../../components/eclipse/EdgeNotice';
 import { LowSunNotice } from '../../components/eclipse/LowSunNotice';
 import { NotVisibleNotice } from '../../components/eclipse/NotVisibleNotice';
 import { PlaceHero } from '../../components/eclipse/PlaceHero';
 import { HomeCountdown } from '../../components/home/HomeCountdown';
+import { HomeStats } from '../../components/home/HomeStats';
 import { EventSelector } from '../../components/plans/EventSelector';
 import { useSelection } from '../../components/plans/useSelection';
 import { RemindersRow } from '../../components/reminders/RemindersRow';
@@ -43,7 +43,7 @@ export default function HomeRoute() {
         />
       ) : (
         <>
-          <CircumstanceStats circumstances={circumstances} />
+          <HomeStats observation={observation} />
           <ContactTable observation={observation} />
           <Card padding="list">
             <RemindersRow observation={observation} />
