@@ -1,8 +1,10 @@
 import { about } from './about';
+import { cloudHistory } from './cloudHistory';
 import { common } from './common';
 import { compare } from './compare';
 import { cues } from './cues';
 import { eclipse } from './eclipse';
+import { forecast } from './forecast';
 import { format } from './format';
 import { glasses } from './glasses';
 import { home } from './home';
@@ -29,10 +31,12 @@ import { widget } from './widget';
 /** Each property name is the first segment of its translation keys, as in `eclipse.passed`. */
 export const TRANSLATIONS = {
   about,
+  cloudHistory,
   common,
   compare,
   cues,
   eclipse,
+  forecast,
   format,
   glasses,
   home,

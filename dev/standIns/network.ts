@@ -2,7 +2,15 @@ import { REQUEST_TIMEOUT_MS } from '../../constants/limits';
 import { RequestError, type RequestFailure } from '../../services/http/fetchJson';
 import { createDevStore } from '../devStore';
 
-export const NETWORK_MODES = ['fine', 'slow', 'timeout', 'failing', 'offline', 'live'] as const;
+export const NETWORK_MODES = [
+  'fine',
+  'slow',
+  'timeout',
+  'failing',
+  'invalid',
+  'offline',
+  'live',
+] as const;
 
 type NetworkMode = (typeof NETWORK_MODES)[number];
 
@@ -14,6 +22,7 @@ const SIMULATIONS: Record<
   slow: { latencyMs: 5000 },
   timeout: { latencyMs: REQUEST_TIMEOUT_MS, failure: 'timeout' },
   failing: { latencyMs: 100, failure: 'rejected' },
+  invalid: { latencyMs: 100, failure: 'invalidResponse' },
   offline: { latencyMs: 0, failure: 'offline' },
 };
 
