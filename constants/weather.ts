@@ -18,3 +18,13 @@ export const MAX_CACHED_FORECASTS = 400;
 
 export const OPEN_METEO_URL = 'https://open-meteo.com/';
 export const OPEN_METEO_LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
+
+export const NEARBY_RADIUS_KM = 200;
+
+export const CLOUD_COLORS = {
+  /** Chart fills, with a contrast of at least 3:1 against the card. */
+  chart: { night: '#6F7AAB', daylight: '#8590B4' },
+  lit: '#E9ECF7',
+  shaded: '#8E97BD',
+  dark: '#4D557C',
+} as const;

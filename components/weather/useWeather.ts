@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { EventId } from '../../constants/eclipses';
 import type { Place } from '../../database/place';
-import { getObservation } from '../../services/places/observation';
+import { getObservation, type Observation } from '../../services/places/observation';
 import { getCloudOutlook, type CloudOutlooks } from '../../services/weather/cloudOutlook';
 import {
   getForecastLocationId,
@@ -13,13 +13,24 @@ import { useDatabase } from '../root/appContext';
 import { useForecastRefresh, type ForecastRefresh } from './useForecastRefresh';
 import { useForecastWindowState } from './useForecastWindowState';
 
+/** Why a place has no forecast outlook, or `ready` when it has one. */
+export type ForecastStatus =
+  'ready' | 'upcoming' | 'closed' | 'notVisible' | 'loading' | 'failed' | 'noValues';
+
+export interface Weather {
+  outlooks: CloudOutlooks;
+  refresh: ForecastRefresh;
+  getStatus: (observation: Observation) => ForecastStatus;
+}
+
 /** The outlooks of `places` and the state of the one request that refreshes them. */
 export function useWeather(
   eventId: EventId,
   places: readonly Place[],
   { includesModels = false } = {},
-): { outlooks: CloudOutlooks; refresh: ForecastRefresh } {
-  const isWindowOpen = useForecastWindowState(eventId) === 'open';
+): Weather {
+  const windowState = useForecastWindowState(eventId);
+  const isWindowOpen = windowState === 'open';
   const cache = useStore(useDatabase().forecasts);
   const observations = useMemo(
     () => places.map((place) => getObservation(eventId, place)),
@@ -36,5 +47,16 @@ export function useWeather(
     });
     return new Map(entries);
   }, [cache, isWindowOpen, observations]);
-  return { outlooks, refresh: useForecastRefresh({ locations, includesModels }) };
+  const refresh = useForecastRefresh({ locations, includesModels });
+
+  function getStatus(observation: Observation): ForecastStatus {
+    if (observation.circumstances.status === 'none') return 'notVisible';
+    if (windowState !== 'open') return windowState;
+    if (outlooks.get(observation.place.key)?.basis === 'forecast') return 'ready';
+    if (refresh.failure) return 'failed';
+    const isCached = cache.getForecast(getForecastLocationId(observation)) !== null;
+    return isCached && !refresh.isFetching ? 'noValues' : 'loading';
+  }
+
+  return { outlooks, refresh, getStatus };
 }

@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from '../../constants/units';
 import type { ForecastHour } from '../../database/forecast';
+import { getMean } from '../math/getMean';
 
 /** Mean total cloud of the hours within one hour of `maxMs`. Null when any of them is unknown. */
 export function getMeanCloudPct(hours: ForecastHour[], maxMs: number): number | null {
@@ -7,7 +8,7 @@ export function getMeanCloudPct(hours: ForecastHour[], maxMs: number): number | 
     .filter(({ timeMs }) => Math.abs(timeMs - maxMs) <= MS_PER_HOUR)
     .map(({ cloudTotalPct }) => cloudTotalPct);
   if (values.length === 0 || !values.every((value) => value !== null)) return null;
-  return Math.round(values.reduce((sum, value) => sum + value) / values.length);
+  return Math.round(getMean(values));
 }
 
 /** Interpolates linearly between the hours on each side of `timeMs`. Null when either is unknown. */

@@ -1,0 +1,58 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '../../constants/theme';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useChartColors } from './useChartColors';
+import { useWeatherFormatter } from './useWeatherFormatter';
+
+interface Props {
+  label: string;
+  detail?: string;
+  cloudPct: number | null;
+  isHighlighted?: boolean;
+  onPress?: () => void;
+}
+
+/** A labelled cloud figure with a bar on a 0..100% scale. */
+export function CloudBarRow({ label, detail, cloudPct, isHighlighted, ...props }: Props) {
+  const { formatOptionalPercent } = useWeatherFormatter();
+  const colors = useChartColors();
+  const Container = props.onPress ? Touchable : View;
+  const backgroundColor = isHighlighted ? colors.highlight : colors.cloud;
+  return (
+    <Container accessible style={styles.row} {...props}>
+      <Column isFlexible gap="xs">
+        <Row gap="sm" align="flex-end">
+          <Row isFlexible isWrapping align="baseline" style={styles.labels}>
+            <Text variant="bodyStrong">{label}</Text>
+            {Boolean(detail) && (
+              <Text variant="caption" color="muted">
+                {detail}
+              </Text>
+            )}
+          </Row>
+          <Text variant="bodyStrong" color={isHighlighted ? 'accent' : 'text'}>
+            {formatOptionalPercent(cloudPct)}
+          </Text>
+        </Row>
+        {/* An empty track would read as a clear sky, so an unknown value has none. */}
+        {cloudPct !== null && (
+          <View style={[styles.bar, { backgroundColor: colors.raised }]}>
+            <View style={[styles.bar, { width: `${cloudPct}%`, backgroundColor }]} />
+          </View>
+        )}
+      </Column>
+      {props.onPress && <Icon icon={ChevronRight} size={18} color="muted" />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  labels: { columnGap: SPACING.sm },
+  bar: { height: 6, minWidth: 6, borderRadius: RADII.pill },
+});

@@ -1,0 +1,41 @@
+import Haze from 'lucide-react-native/icons/haze';
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+
+import type { VisibleCircumstances } from '../../services/eclipse';
+import type { ForecastOutlook } from '../../services/weather/cloudOutlook';
+import { getHeatRisk, getVerdict } from '../../services/weather/conditions';
+import { Notice } from '../ui/Notice';
+import { useWeatherFormatter } from './useWeatherFormatter';
+
+interface Props {
+  outlook: ForecastOutlook;
+  circumstances: VisibleCircumstances;
+}
+
+/** Advice on dangerous heat and on high cloud, where either is forecast. */
+export function ForecastAdvice({ outlook, circumstances }: Props) {
+  const { t, formatTemperature } = useWeatherFormatter();
+  const heatRisk = getHeatRisk(outlook.forecast.hours, circumstances);
+  return (
+    <>
+      {heatRisk && (
+        <Notice
+          tone={heatRisk.level === 'extreme' ? 'danger' : 'warning'}
+          icon={ThermometerSun}
+          title={t(`forecast.heat.${heatRisk.level}`, {
+            temperature: formatTemperature(heatRisk.peakTemperatureC),
+          })}
+          body={t('forecast.heat.advice')}
+        />
+      )}
+      {getVerdict(outlook, circumstances.max) === 'highCloud' && (
+        <Notice
+          tone="info"
+          icon={Haze}
+          title={t('forecast.highCloud.title')}
+          body={t('forecast.highCloud.body')}
+        />
+      )}
+    </>
+  );
+}

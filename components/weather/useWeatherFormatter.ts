@@ -1,0 +1,7 @@
+import { createWeatherFormats } from '../../services/weather/weatherFormats';
+import { useFormatter } from '../root/LocaleProvider';
+
+export function useWeatherFormatter() {
+  const formatter = useFormatter();
+  return { ...formatter, ...createWeatherFormats(formatter) };
+}

@@ -1,0 +1,58 @@
+import type { EventId } from '../../constants/eclipses';
+import { loadSpotTable } from '../../database/bundled/spots';
+import { getTown } from '../../database/bundled/towns';
+import { getEventMonthCloudPct } from '../climate/cloudHistory';
+import { getMean } from '../math/getMean';
+
+interface TownCloud {
+  lon: number;
+  countryCode: string;
+  cloudPct: number;
+}
+
+interface CloudGroup<Key> {
+  key: Key;
+  /** Means over the group's towns. */
+  lon: number;
+  cloudPct: number;
+  townCount: number;
+}
+
+export type CountryCloud = CloudGroup<string>;
+
+/** Mean cloud in the event's month over the towns in the path, from west to east. */
+export interface PathCloud {
+  /** Keyed by the western edge of each 1° band of longitude that has a town. */
+  bands: CloudGroup<number>[];
+  /** Keyed by country code. */
+  countries: CountryCloud[];
+}
+
+function groupTowns<Key>(towns: TownCloud[], getKey: (town: TownCloud) => Key): CloudGroup<Key>[] {
+  const groups = new Map<Key, TownCloud[]>();
+  for (const town of towns) {
+    const members = groups.get(getKey(town)) ?? [];
+    members.push(town);
+    groups.set(getKey(town), members);
+  }
+  return [...groups]
+    .map(([key, members]) => ({
+      key,
+      lon: getMean(members.map(({ lon }) => lon)),
+      cloudPct: getMean(members.map(({ cloudPct }) => cloudPct)),
+      townCount: members.length,
+    }))
+    .sort((first, second) => first.lon - second.lon);
+}
+
+export function getPathCloud(eventId: EventId): PathCloud {
+  const towns = loadSpotTable().events[eventId].destinations.flatMap((index) => {
+    const town = getTown(index);
+    const cloudPct = getEventMonthCloudPct(eventId, town);
+    return cloudPct === null ? [] : { lon: town.lon, countryCode: town.countryCode, cloudPct };
+  });
+  return {
+    bands: groupTowns(towns, ({ lon }) => Math.floor(lon)),
+    countries: groupTowns(towns, ({ countryCode }) => countryCode),
+  };
+}
