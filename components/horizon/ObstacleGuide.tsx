@@ -1,0 +1,63 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import Mountain from 'lucide-react-native/icons/mountain';
+import TreePine from 'lucide-react-native/icons/tree-pine';
+
+import { getClearDistanceM, type HorizonTarget } from '../../services/horizon/target';
+import type { Observation } from '../../services/places/observation';
+import { formatHorizonLabel } from '../../services/skyline/horizonLabel';
+import { useFormatter } from '../root/LocaleProvider';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+const M_PER_KM = 1000;
+
+const EXAMPLE_OBSTACLES = [
+  { kind: 'building', icon: Building2, heightM: 10 },
+  { kind: 'tree', icon: TreePine, heightM: 20 },
+  { kind: 'ridge', icon: Mountain, heightM: 200 },
+] as const;
+
+export function ObstacleGuide({
+  observation,
+  target,
+}: {
+  observation: Observation;
+  target: HorizonTarget;
+}) {
+  const formatter = useFormatter();
+  const { t, formatDirection, formatDistance, formatNumber } = formatter;
+  const horizonLabel = formatHorizonLabel(formatter, observation);
+
+  function formatLength(lengthM: number): string {
+    return lengthM < M_PER_KM
+      ? `${formatNumber(lengthM)}\u00A0m`
+      : formatDistance(lengthM / M_PER_KM);
+  }
+
+  return (
+    <Card title={t('horizon.obstacles.title')}>
+      {horizonLabel !== null && (
+        <Text variant="bodyStrong" testID="horizon-label">
+          {horizonLabel}
+        </Text>
+      )}
+      <Text color="muted">
+        {t(`horizon.obstacles.${target.kind}`, { direction: formatDirection(target.azimuthDeg) })}
+      </Text>
+      {target.kind === 'raised' &&
+        EXAMPLE_OBSTACLES.map(({ kind, icon, heightM }) => (
+          <Row key={kind} gap="md" accessible testID={`obstacle-${kind}`}>
+            <IconTile icon={icon} />
+            <Column isFlexible>
+              <Text>{t(`horizon.obstacles.${kind}`, { height: formatLength(heightM) })}</Text>
+            </Column>
+            <Text variant="figure">
+              {formatLength(getClearDistanceM(heightM, target.altitudeDeg))}
+            </Text>
+          </Row>
+        ))}
+    </Card>
+  );
+}
