@@ -6,6 +6,7 @@ import type { Place } from '../../database/place';
 import { findComparedPlace, getRefusalReason } from '../../services/compare/comparison';
 import { useDatabase } from '../root/appContext';
 import { useFormatter } from '../root/LocaleProvider';
+import type { ButtonAction } from '../ui/Button';
 import { useShowToast } from '../ui/Toast';
 
 const NO_PLACES: Place[] = [];
@@ -13,7 +14,7 @@ const NO_PLACES: Place[] = [];
 interface Comparison {
   places: Place[];
   /** Returns false, and shows why, when the comparison is full or already has the place. */
-  addPlace: (place: Place) => boolean;
+  addPlace: (place: Place, refusalAction?: ButtonAction) => boolean;
   removePlace: (place: Place) => void;
 }
 
@@ -24,7 +25,7 @@ export function useComparison(eventId: EventId): Comparison {
   // The handlers read the store, not the rendered value, so that two taps in one frame add once.
   const getPlaces = () => comparisons.getState().get(eventId) ?? NO_PLACES;
 
-  function addPlace(place: Place): boolean {
+  function addPlace(place: Place, refusalAction?: ButtonAction): boolean {
     const places = getPlaces();
     const reason = getRefusalReason(places, place);
     if (reason === null) {
@@ -32,7 +33,8 @@ export function useComparison(eventId: EventId): Comparison {
       return true;
     }
     const name = formatPlaceName(findComparedPlace(places, place) ?? place);
-    showToast({ message: t(`compare.refusal.${reason}`, { name, max: MAX_COMPARISON_SIZE }) });
+    const message = t(`compare.refusal.${reason}`, { name, max: MAX_COMPARISON_SIZE });
+    showToast({ message, action: refusalAction });
     return false;
   }
 

@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import type { EventId } from '../../constants/eclipses';
 import type { Place } from '../../database/place';
 import type { SpotText } from '../../database/savedSpots';
-import { joinDetails } from '../../services/i18n/formatter';
 import { getObservation } from '../../services/places/observation';
 import { getSavedPlace } from '../../services/savedSpots/savedPlace';
 import { createSpot } from '../../services/savedSpots/spotActions';
@@ -22,11 +21,10 @@ interface Props {
 
 /** Saves `place` as a new spot. Open while it is mounted. */
 export function SaveSpotSheet({ eventId, place, onClose, onSaved }: Props) {
-  const { t, formatPlaceName, formatVerdict, formatCoordinates } = useFormatter();
+  const { t, formatPlaceName } = useFormatter();
   const { clock } = useServices();
   const database = useDatabase();
   const showToast = useShowToast();
-  const { circumstances } = getObservation(eventId, place);
 
   function saveSpot(text: SpotText): void {
     const id = randomUUID();
@@ -38,7 +36,7 @@ export function SaveSpotSheet({ eventId, place, onClose, onSaved }: Props) {
   return (
     <SpotFormSheet
       title={t('savedSpots.save')}
-      summary={joinDetails(formatVerdict(circumstances), formatCoordinates(place))}
+      observation={getObservation(eventId, place)}
       initialText={{ name: formatPlaceName(place), note: '' }}
       onSubmit={saveSpot}
       onClose={onClose}

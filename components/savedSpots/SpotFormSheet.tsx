@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_SPOT_NAME_LENGTH, MAX_SPOT_NOTE_LENGTH } from '../../constants/limits';
 import { countCharacters, spotTextSchema, type SpotText } from '../../database/savedSpots';
+import { joinDetails } from '../../services/i18n/formatter';
+import type { Observation } from '../../services/places/observation';
+import { useFormatter } from '../root/LocaleProvider';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -10,8 +12,7 @@ import { TextField } from '../ui/TextField';
 
 interface Props {
   title: string;
-  /** One line that identifies the place. */
-  summary: string;
+  observation: Observation;
   initialText: SpotText;
   /** Called at most once, with valid and trimmed text. */
   onSubmit: (text: SpotText) => void;
@@ -19,8 +20,8 @@ interface Props {
 }
 
 /** The name and note of a spot. It asks before closing with unsaved text. */
-export function SpotFormSheet({ title, summary, initialText, onSubmit, onClose }: Props) {
-  const { t } = useTranslation();
+export function SpotFormSheet({ title, observation, initialText, onSubmit, onClose }: Props) {
+  const { t, formatVerdict, formatCoordinates } = useFormatter();
   const [text, setText] = useState(initialText);
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -70,7 +71,10 @@ export function SpotFormSheet({ title, summary, initialText, onSubmit, onClose }
   return (
     <Sheet title={title} onClose={requestClose}>
       <Text variant="caption" color="muted">
-        {summary}
+        {joinDetails(
+          formatVerdict(observation.circumstances),
+          formatCoordinates(observation.place),
+        )}
       </Text>
       <TextField
         {...getFieldProps('name', MAX_SPOT_NAME_LENGTH)}

@@ -28,11 +28,11 @@ export function formatSpotShareText(formatter: Formatter, observation: Observati
       !isVisible && t('eclipse.belowHorizon'),
     ),
   );
-  const timeHeading = t('spotDetail.share.times', { offset: formatUtcOffset(utcOffsetMin) });
+  const timeHeading = t('spotDetail.localTimes', { offset: formatUtcOffset(utcOffsetMin) });
   return joinParagraphs([
     [
       joinDetails(formatPlaceName(place), formatter.formatCountry(place.countryCode)),
-      t('spotDetail.share.event', { date: formatEventDate(eventId, 'long') }),
+      t('spotDetail.event', { date: formatEventDate(eventId, 'long') }),
       formatVerdictLine(formatter, observation),
     ],
     timeLines.length > 0 ? [timeHeading, ...timeLines] : [],

@@ -5,7 +5,7 @@ const LINK_PREFIX = 'umbraline://';
 /** Five decimals are about one metre. */
 const COORDINATE_DECIMALS = 5;
 
-function formatCoordinate(degrees: number): string {
+export function formatCoordinate(degrees: number): string {
   return String(Number(degrees.toFixed(COORDINATE_DECIMALS)));
 }
 
