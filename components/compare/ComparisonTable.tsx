@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADII, SPACING } from '../../constants/theme';
+import type { ComparisonRow } from '../../services/compare/comparisonRows';
+import { joinDetails, NO_VALUE } from '../../services/i18n/formatter';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { createThemedStyles } from '../ui/theme';
+import { BestFrame } from './BestFrame';
+import type { TableColumn } from './columns';
+
+/** Three columns fit the narrowest phone up to this text size. */
+const MAX_FONT_SCALE = 1.3;
+
+function TableCell({ column, row }: { column: TableColumn; row: ComparisonRow }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { value, detail, fraction, isBest } = column.createCell(row);
+  const plainColor = value === NO_VALUE ? 'muted' : 'text';
+  return (
+    <BestFrame
+      accessible
+      role="group"
+      aria-label={joinDetails(column.label, value, detail, isBest && t('compare.best'))}
+      isBest={isBest}
+      style={styles.cell}
+      testID={`cell-${column.id}`}
+    >
+      <Text
+        variant="bodyStrong"
+        color={isBest ? 'accent' : plainColor}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {value}
+      </Text>
+      {detail && (
+        <Text variant="footnote" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {detail}
+        </Text>
+      )}
+      {fraction !== undefined && (
+        <View style={styles.track}>
+          <View style={[styles.bar, isBest && styles.bestBar, { width: `${fraction * 100}%` }]} />
+        </View>
+      )}
+    </BestFrame>
+  );
+}
+
+interface Props {
+  columns: TableColumn[];
+  rows: ComparisonRow[];
+  renderRowHeader: (row: ComparisonRow) => ReactNode;
+  testID: string;
+}
+
+/** Each place's name takes a line above its figures, so that neither is cut on a narrow phone. */
+export function ComparisonTable({ columns, rows, renderRowHeader, testID }: Props) {
+  const styles = useStyles();
+  return (
+    <Card padding="none" testID={testID}>
+      <Row aria-hidden gap="xs" align="flex-end" style={styles.header}>
+        {columns.map(({ id, label }) => (
+          <Text
+            key={id}
+            variant="footnote"
+            color="muted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        ))}
+      </Row>
+      {rows.map((row) => (
+        <Column key={row.observation.place.key} style={styles.row} testID="compare-row">
+          {renderRowHeader(row)}
+          <Row gap="xs" align="stretch">
+            {columns.map((column) => (
+              <TableCell key={column.id} column={column} row={row} />
+            ))}
+          </Row>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { padding: SPACING.sm, backgroundColor: colors.raised },
+  label: { flex: 1, paddingLeft: SPACING.sm },
+  row: { padding: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.line },
+  cell: { flex: 1 },
+  track: {
+    marginVertical: SPACING.xs,
+    overflow: 'hidden',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.line,
+  },
+  bar: { height: 4, borderRadius: RADII.pill, backgroundColor: colors.muted },
+  bestBar: { backgroundColor: colors.accent },
+}));
