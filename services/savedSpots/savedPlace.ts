@@ -1,26 +1,16 @@
 import type { EventId } from '../../constants/eclipses';
 import type { Place } from '../../database/place';
 import type { SavedSpot } from '../../database/savedSpots';
+import { memoizeByIdentity } from '../cache/memoizeByIdentity';
 
 const KEY_PREFIX = 'spot:';
 
-const placeCache = new WeakMap<SavedSpot, Place>();
-
 /** Returns the same object for the same `spot` object, so that its observations stay cached. */
-export function getSavedPlace(spot: SavedSpot): Place {
+export const getSavedPlace = memoizeByIdentity((spot: SavedSpot): Place => {
   const { id, name, lat, lon, elevationM, timeZone, countryCode } = spot;
-  const place = placeCache.get(spot) ?? {
-    key: KEY_PREFIX + id,
-    label: { kind: 'text', text: name },
-    lat,
-    lon,
-    elevationM,
-    timeZone,
-    countryCode,
-  };
-  placeCache.set(spot, place);
-  return place;
-}
+  const label = { kind: 'text', text: name } as const;
+  return { key: KEY_PREFIX + id, label, lat, lon, elevationM, timeZone, countryCode };
+});
 
 /** Null unless `place` is a saved spot. */
 export function getSavedSpotId(place: Place): string | null {
