@@ -25,14 +25,15 @@ function compareByRating(first: ComparisonRow, second: ComparisonRow): number {
   );
 }
 
-/** The contender with the clearest forecast, if it is decisively clearer than that of `leader`. */
+/** The first contender that is decisively clearer than `leader` and not so beaten by another. */
 function findClearerForecast(leader: ComparisonRow, contenders: ComparisonRow[]) {
   const leaderCloudPct = leader.values.forecastCloudPct;
   if (leaderCloudPct === null) return undefined;
-  return contenders
+  const candidates = contenders
     .map((row) => ({ row, leaderCloudPct, cloudPct: row.values.forecastCloudPct ?? Infinity }))
-    .sort((first, second) => first.cloudPct - second.cloudPct)
-    .find(({ cloudPct }) => leaderCloudPct - cloudPct >= DECISIVE_FORECAST_GAP_PCT);
+    .filter(({ cloudPct }) => leaderCloudPct - cloudPct >= DECISIVE_FORECAST_GAP_PCT);
+  const minCloudPct = Math.min(...candidates.map(({ cloudPct }) => cloudPct));
+  return candidates.find(({ cloudPct }) => cloudPct - minCloudPct < DECISIVE_FORECAST_GAP_PCT);
 }
 
 function getStrength({ bestMetrics }: ComparisonRow) {
