@@ -27,4 +27,7 @@ export const devSpeech: SpeechService = {
     speechStore.setState({ utterances: [...utterances, utterance].slice(-MAX_UTTERANCE_COUNT) });
     if (isAudible) expoSpeech.speak(text, language);
   },
+  stop() {
+    if (speechStore.getState().isAudible) expoSpeech.stop();
+  },
 };

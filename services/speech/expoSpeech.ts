@@ -24,4 +24,5 @@ export const expoSpeech: SpeechService = {
       useApplicationAudioSession: false,
     });
   },
+  stop: () => void Speech.stop(),
 };

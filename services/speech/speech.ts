@@ -5,4 +5,5 @@ export interface SpeechService {
   prepare(): void;
   /** Interrupts the current utterance, so that `text` never waits in a queue. */
   speak(text: string, language: Language): void;
+  stop(): void;
 }

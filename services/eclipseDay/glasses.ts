@@ -1,0 +1,30 @@
+/** The one rule for eye protection. The screen and the spoken cues both derive from it. */
+import { GLASSES_OFF_DELAY_MS, GLASSES_ON_LEAD_MS } from '../../constants/eclipseDay';
+import type { Circumstances, TimeWindow } from '../eclipse';
+
+/** Every state but `off` means glasses on, and names the reason. */
+export type GlassesState =
+  'off' | 'beforeTotality' | 'afterTotality' | 'unconfirmed' | 'edge' | 'partial';
+
+/** The sure window less its margins. Null at partial and edge places. */
+export function getGlassesOffWindow({ sureWindow }: Circumstances): TimeWindow | null {
+  return (
+    sureWindow && {
+      startMs: sureWindow.startMs + GLASSES_OFF_DELAY_MS,
+      endMs: sureWindow.endMs - GLASSES_ON_LEAD_MS,
+    }
+  );
+}
+
+/** `isConfirmed` is true when `circumstances` are those of a trusted fix. */
+export function getGlassesState(
+  circumstances: Circumstances,
+  isConfirmed: boolean,
+  nowMs: number,
+): GlassesState {
+  const offWindow = getGlassesOffWindow(circumstances);
+  if (!offWindow) return circumstances.isAtEdge ? 'edge' : 'partial';
+  if (nowMs >= offWindow.endMs) return 'afterTotality';
+  if (!isConfirmed) return 'unconfirmed';
+  return nowMs >= offWindow.startMs ? 'off' : 'beforeTotality';
+}
