@@ -1,0 +1,50 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { MS_PER_HOUR } from '../../constants/units';
+import { createEclipseDaySession } from '../../services/eclipseDay/session';
+import { useDatabase, useServices, useSetting } from '../root/appContext';
+import { useClockValue } from '../root/useClockValue';
+import { EclipseDayContext } from './eclipseDayContext';
+import { useKeepAwake } from './useKeepAwake';
+import { usePositionTracking } from './usePositionTracking';
+
+/** How long before C1 the cues keep the screen on outside Sky. */
+const KEEP_AWAKE_LEAD_MS = MS_PER_HOUR;
+
+/** Mounted above the navigator, so that the cues continue on every screen. */
+export function EclipseDayProvider({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const database = useDatabase();
+  const [session] = useState(() => createEclipseDaySession(services, database));
+  const circumstances = useStore(session.store, ({ live }) => live?.observation.circumstances);
+  const { isGlassesOnPending } = useStore(database.cueState);
+  const isEclipseDay = circumstances !== undefined;
+  const areCuesActive = (useSetting('cuesEnabled') || isGlassesOnPending) && isEclipseDay;
+  const isSkyActive = usePathname() === '/sky' && isEclipseDay;
+
+  useEffect(() => session.start(), [session]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      session.setForeground(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, [session]);
+
+  useEffect(() => {
+    if (areCuesActive) services.speech.prepare();
+  }, [areCuesActive, services]);
+
+  const shouldKeepAwake = useClockValue((nowMs) => {
+    if (!circumstances || circumstances.status === 'none' || nowMs > circumstances.c4) return false;
+    return isSkyActive || (areCuesActive && nowMs >= circumstances.c1 - KEEP_AWAKE_LEAD_MS);
+  });
+  useKeepAwake('eclipseDay', shouldKeepAwake);
+
+  const tracking = usePositionTracking(session, isSkyActive || areCuesActive);
+  const context = useMemo(() => ({ session, ...tracking }), [session, tracking]);
+  return <EclipseDayContext value={context}>{children}</EclipseDayContext>;
+}

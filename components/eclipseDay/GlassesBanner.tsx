@@ -1,0 +1,81 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Glasses from 'lucide-react-native/icons/glasses';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { GLASSES_BANNER_COLORS } from '../../constants/skyScene';
+import { RADII, SPACING } from '../../constants/theme';
+import { getGlassesOffWindow } from '../../services/eclipseDay/glasses';
+import type { LiveState } from '../../services/eclipseDay/liveState';
+import { useFormatter } from '../root/LocaleProvider';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { useSessionState } from './eclipseDayContext';
+import { useTimerText } from './useTimerText';
+
+function Banner({ state, detail }: { state: 'on' | 'off'; detail: string }) {
+  const { t } = useTranslation();
+  const { fill, content, border } = GLASSES_BANNER_COLORS[state];
+  const Glyph = state === 'on' ? Glasses : Eye;
+  return (
+    <Column
+      style={[styles.banner, { backgroundColor: fill, borderColor: border }]}
+      testID="glasses-banner"
+    >
+      <Row gap="md" justify="center">
+        <View aria-hidden>
+          <Glyph size={34} color={content} strokeWidth={2.4} />
+        </View>
+        <Text
+          variant="figureLarge"
+          role="alert"
+          aria-live="assertive"
+          style={[styles.title, { color: content }]}
+          testID="glasses-state"
+        >
+          {t(`glasses.${state}`)}
+        </Text>
+      </Row>
+      <Text
+        variant="captionStrong"
+        isCentered
+        maxFontSizeMultiplier={1.3}
+        style={{ color: content }}
+      >
+        {detail}
+      </Text>
+    </Column>
+  );
+}
+
+function GlassesOffBanner({ endMs }: { endMs: number }) {
+  const { t } = useTranslation();
+  return <Banner state="off" detail={t('glasses.offDetail', { time: useTimerText(endMs) })} />;
+}
+
+export function GlassesBanner({ live: { glasses, observation } }: { live: LiveState }) {
+  const { t, formatPlaceName } = useFormatter();
+  const { isForeground } = useSessionState();
+  if (glasses === 'off') {
+    const offWindow = getGlassesOffWindow(observation.circumstances);
+    // The system shows the last frame in the app switcher and on return, possibly after totality.
+    return offWindow && isForeground ? (
+      <GlassesOffBanner endMs={offWindow.endMs} />
+    ) : (
+      <Banner state="on" detail={t('safety.summary.glasses.title')} />
+    );
+  }
+  const place = formatPlaceName(observation.place);
+  return <Banner state="on" detail={t(`glasses.reason.${glasses}`, { place })} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    borderRadius: RADII.card,
+    borderWidth: 2,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  title: { fontSize: 32, lineHeight: 40 },
+});

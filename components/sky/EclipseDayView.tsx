@@ -1,0 +1,89 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+
+import type { EventId } from '../../constants/eclipses';
+import type { Milestone } from '../../services/eclipse';
+import type { LiveState } from '../../services/eclipseDay/liveState';
+import { getStage } from '../../services/sky/stage';
+import { ContactTable } from '../eclipse/ContactTable';
+import { EdgeNotice } from '../eclipse/EdgeNotice';
+import { GlassesBanner } from '../eclipseDay/GlassesBanner';
+import { useEventId } from '../plans/useSelection';
+import { useDatabase } from '../root/appContext';
+import { useFormatter } from '../root/LocaleProvider';
+import { useClockValue } from '../root/useClockValue';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { getLiveCaption } from './liveCaption';
+import { PhaseCountdown } from './PhaseCountdown';
+import { AnimatedScene } from './scene/AnimatedScene';
+import { SceneFrame } from './scene/SceneFrame';
+import { StillScene } from './scene/StillScene';
+import { SkyPanel } from './SkyPanel';
+import { TimelineTrack } from './TimelineTrack';
+import { useAnimatedClock } from './useAnimatedClock';
+import { useSkySamples } from './useSkySamples';
+import type { SkyViewProps } from './viewProps';
+
+function OtherEventNotice({ todaysEventId }: { todaysEventId: EventId }) {
+  const { t, formatEventDate } = useFormatter();
+  const { settings } = useDatabase();
+  const selectedEventId = useEventId();
+  if (selectedEventId === todaysEventId) return null;
+  return (
+    <Notice
+      tone="info"
+      icon={CalendarClock}
+      title={t('sky.otherEvent.title')}
+      body={t('sky.otherEvent.body', { date: formatEventDate(selectedEventId, 'long') })}
+      action={{
+        label: t('sky.otherEvent.action'),
+        onPress: () => settings.update({ eventOverride: todaysEventId }),
+      }}
+    />
+  );
+}
+
+interface Props extends SkyViewProps {
+  live: LiveState;
+  target: Milestone;
+}
+
+/** Live on the day, until the last visible milestone. */
+export function EclipseDayView({ layout, observation, footer, live, target }: Props) {
+  const { t } = useFormatter();
+  const { eventId, place, circumstances } = observation;
+  const samples = useSkySamples(observation);
+  const timeMs = useAnimatedClock(samples);
+  const stage = useClockValue((nowMs) => getStage(place, circumstances, nowMs));
+  // Describing the corona invites a look with the naked eye.
+  const isHintSafe = stage !== 'totality' || live.glasses === 'off';
+  return (
+    <>
+      <SceneFrame layout={layout} caption={getLiveCaption(t, live)} label={t('sky.scene')}>
+        {live.isInProgress ? (
+          <AnimatedScene layout={layout} samples={samples} timeMs={timeMs} />
+        ) : (
+          <StillScene layout={layout} observation={observation} contact="c1" />
+        )}
+      </SceneFrame>
+      <SkyPanel pinned={<GlassesBanner live={live} />}>
+        <Column>
+          <PhaseCountdown label={t(`eclipse.countdownTo.${target.id}`)} targetMs={target.timeMs} />
+          <TimelineTrack
+            circumstances={circumstances}
+            timeline={samples.timeline}
+            timeMs={timeMs}
+          />
+          <Text isCentered testID="sky-hint">
+            {t(isHintSafe ? `skyStages.${stage}.hint` : 'safety.summary.sky.body')}
+          </Text>
+        </Column>
+        <EdgeNotice observation={observation} />
+        <OtherEventNotice todaysEventId={eventId} />
+        {footer}
+        <ContactTable observation={observation} />
+      </SkyPanel>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
+import type { Place } from '../../database/place';
+import { useFormatter } from '../root/LocaleProvider';
+import { Row } from '../ui/Layout';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+import { ThemeContext } from '../ui/theme';
+import type { SkyMode } from './useSkyMode';
+
+const MODES = ['live', 'preview'] as const;
+
+interface Props extends Pick<ViewProps, 'onLayout'> {
+  place: Place;
+  mode: SkyMode;
+  onChangeMode: (mode: SkyMode) => void;
+}
+
+/** Floats over the top of the scene. A rehearsal is shown as Preview, never as Live. */
+export function SkyHeader({ place, mode, onChangeMode, onLayout }: Props) {
+  const { t, formatPlaceName } = useFormatter();
+  const insets = useSafeAreaInsets();
+  return (
+    <ThemeContext value="night">
+      <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top }]}>
+        <Row gap="sm" style={styles.row}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {formatPlaceName(place)}
+          </Text>
+          <SegmentedControl
+            label={t('sky.mode.label')}
+            options={MODES.map((value) => ({ value, label: t(`sky.mode.${value}`) }))}
+            value={mode === 'live' ? 'live' : 'preview'}
+            onChange={onChangeMode}
+          />
+        </Row>
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, alignItems: 'center' },
+  row: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
+  title: { flex: 1 },
+});
