@@ -15,6 +15,7 @@ export const sky = defineTranslations({
     upcoming: { title: 'Live starts on {{date}}', body: 'At {{time}} local time, {{offset}}' },
     openPreview: 'Preview the eclipse',
     replay: 'Replay it in Preview',
+    horizonHint: 'Where in the sky to look',
     openSpots: 'See where to go',
     otherEvent: {
       title: 'Live shows today’s eclipse',
@@ -58,6 +59,7 @@ export const sky = defineTranslations({
     upcoming: { title: 'El directo empieza el {{date}}', body: 'Hora local: {{time}}, {{offset}}' },
     openPreview: 'Ver la simulación',
     replay: 'Revivirlo en la simulación',
+    horizonHint: 'Hacia dónde mirar',
     openSpots: 'Ver adónde ir',
     otherEvent: {
       title: 'El directo muestra el eclipse de hoy',
@@ -101,6 +103,7 @@ export const sky = defineTranslations({
     upcoming: { title: 'O direto começa a {{date}}', body: 'Hora local: {{time}}, {{offset}}' },
     openPreview: 'Ver a simulação',
     replay: 'Rever na simulação',
+    horizonHint: 'Para onde olhar',
     openSpots: 'Ver para onde ir',
     otherEvent: {
       title: 'O direto mostra o eclipse de hoje',
@@ -144,6 +147,7 @@ export const sky = defineTranslations({
     upcoming: { title: 'Live începe pe {{date}}', body: 'La {{time}}, ora locală, {{offset}}' },
     openPreview: 'Vezi simularea',
     replay: 'Revezi-o în simulare',
+    horizonHint: 'Încotro să privești',
     openSpots: 'Vezi unde să mergi',
     otherEvent: {
       title: 'Live arată eclipsa de azi',
