@@ -9,8 +9,9 @@ export const onboarding = defineTranslations({
       body: 'Three rules keep an eclipse safe to watch.',
       glassesOn: 'Glasses on',
       glassesOff: 'Glasses off',
+      confirm: 'I understand',
     },
-    place: { title: 'Where will you be?', body: 'You can change this at any time.' },
+    place: { title: 'Where will you be?', body: 'On {{date}}. You can change it later.' },
   },
   es: {
     step: 'Paso {{step}} de {{total}}',
@@ -20,8 +21,9 @@ export const onboarding = defineTranslations({
       body: 'Tres reglas para ver un eclipse sin riesgo.',
       glassesOn: 'Con gafas',
       glassesOff: 'Sin gafas',
+      confirm: 'Entendido',
     },
-    place: { title: '¿Dónde estarás?', body: 'Puedes cambiarlo cuando quieras.' },
+    place: { title: '¿Dónde estarás?', body: 'El {{date}}. Podrás cambiarlo.' },
   },
   pt: {
     step: 'Passo {{step}} de {{total}}',
@@ -31,8 +33,9 @@ export const onboarding = defineTranslations({
       body: 'Três regras para ver um eclipse em segurança.',
       glassesOn: 'Com óculos',
       glassesOff: 'Sem óculos',
+      confirm: 'Compreendo',
     },
-    place: { title: 'Onde vai estar?', body: 'Pode mudar a qualquer momento.' },
+    place: { title: 'Onde vai estar?', body: 'A {{date}}. Pode mudar depois.' },
   },
   ro: {
     step: 'Pasul {{step}} din {{total}}',
@@ -42,7 +45,8 @@ export const onboarding = defineTranslations({
       body: 'Trei reguli ca să privești eclipsa în siguranță.',
       glassesOn: 'Cu ochelari',
       glassesOff: 'Fără ochelari',
+      confirm: 'Am înțeles',
     },
-    place: { title: 'Unde vei fi?', body: 'Poți schimba oricând.' },
+    place: { title: 'Unde vei fi?', body: 'Pe {{date}}. Poți schimba oricând.' },
   },
 });

@@ -28,6 +28,8 @@ export const search = defineTranslations({
     location: {
       action: 'Use my location',
       busy: 'Finding your position…',
+      approximate:
+        'Your position is known only to within {{distance}}. Turn on precise location for exact times.',
       denied: {
         title: 'Location access is off',
         body: 'Search for your town instead, or allow location for Umbraline in settings.',
@@ -69,6 +71,8 @@ export const search = defineTranslations({
     location: {
       action: 'Usar mi ubicación',
       busy: 'Buscando tu posición…',
+      approximate:
+        'Tu posición tiene un margen de {{distance}}. Activa la ubicación exacta para tener horas precisas.',
       denied: {
         title: 'Sin acceso a la ubicación',
         body: 'Busca tu localidad o permite que Umbraline use la ubicación en los ajustes.',
@@ -110,6 +114,8 @@ export const search = defineTranslations({
     location: {
       action: 'Usar a minha localização',
       busy: 'A obter a sua posição…',
+      approximate:
+        'A sua posição tem uma margem de {{distance}}. Ative a localização exata para ter horas precisas.',
       denied: {
         title: 'Sem acesso à localização',
         body: 'Pesquise a sua localidade ou permita que o Umbraline use a localização nas definições.',
@@ -138,7 +144,7 @@ export const search = defineTranslations({
       coordinates: 'La aceste coordonate',
       online: 'Alte locuri, găsite online',
     },
-    nearTown: '{{displacement}} de {{town}}',
+    nearTown: '{{displacement}} față de {{town}}',
     searching: 'Se caută online…',
     noResults: {
       title: 'Niciun loc cu acest nume',
@@ -151,6 +157,8 @@ export const search = defineTranslations({
     location: {
       action: 'Folosește locația mea',
       busy: 'Se caută poziția ta…',
+      approximate:
+        'Poziția ta are o marjă de {{distance}}. Activează locația exactă pentru ore precise.',
       denied: {
         title: 'Accesul la locație este oprit',
         body: 'Caută-ți localitatea sau permite aplicației Umbraline accesul la locație din setări.',
