@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { useComparison } from '../components/compare/useComparison';
+import { useEventId } from '../components/plans/useSelection';
+import { useDatabase } from '../components/root/appContext';
+import { useFormatter } from '../components/root/LocaleProvider';
+import { PlacePickerScreen } from '../components/search/PlacePickerScreen';
+import { ScreenHeader } from '../components/ui/ScreenHeader';
+import { useGoBack } from '../components/ui/useGoBack';
+import { EVENT_IDS } from '../constants/eclipses';
+import type { Place } from '../database/place';
+
+/** Selects a place, or with `purpose=compare` adds one to the comparison of `event`. */
+export default function SearchRoute() {
+  const { t, formatEventDate } = useFormatter();
+  const params = useLocalSearchParams<{ purpose?: string; event?: string }>();
+  const selectedEventId = useEventId();
+  const eventId = EVENT_IDS.find((id) => id === params.event) ?? selectedEventId;
+  const purpose = params.purpose === 'compare' ? 'compare' : 'select';
+  const { selections } = useDatabase();
+  const { addPlace } = useComparison(eventId);
+  const goBack = useGoBack();
+
+  function selectPlace(place: Place): void {
+    selections.put(eventId, place);
+    goBack();
+  }
+
+  function comparePlace(place: Place): void {
+    if (addPlace(place)) goBack();
+  }
+
+  return (
+    <PlacePickerScreen
+      header={
+        <ScreenHeader
+          hasBackButton
+          title={t(`search.title.${purpose}`)}
+          subtitle={t('search.subtitle', { date: formatEventDate(eventId, 'long') })}
+        />
+      }
+      autoFocus
+      eventId={eventId}
+      onPick={purpose === 'compare' ? comparePlace : selectPlace}
+      testID="search-screen"
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SafetySummary } from '../safety/SafetySummary';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { TwilightBackdrop } from '../ui/TwilightBackdrop';
+import { GlassesTimeline } from './GlassesTimeline';
+import { StepHeader } from './StepHeader';
+
+export function SafetyStep({ onContinue }: { onContinue: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={<StepHeader stepNumber={2} />}
+      backdrop={<TwilightBackdrop />}
+      footer={<Button label={t('onboarding.safety.confirm')} onPress={onContinue} />}
+      testID="onboarding-safety-screen"
+    >
+      <Column gap="xs">
+        <Text variant="display" role="heading">
+          {t('onboarding.safety.title')}
+        </Text>
+        <Text color="muted">{t('onboarding.safety.body')}</Text>
+      </Column>
+      <Column gap="xl" justify="space-evenly" style={styles.rules}>
+        <GlassesTimeline />
+        <SafetySummary />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ rules: { flexGrow: 1 } });

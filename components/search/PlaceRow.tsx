@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import type { Place } from '../../database/place';
+import type { Circumstances } from '../../services/eclipse';
+import { joinDetails } from '../../services/i18n/formatter';
+import type { Observation } from '../../services/places/observation';
+import { EclipseDrawing } from '../eclipse/EclipseDrawing';
+import { useFormatter } from '../root/LocaleProvider';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const DRAWING_SIZE = 40;
+
+function VerdictFigure({ circumstances }: { circumstances: Circumstances }) {
+  const { t, formatDuration, formatCoverage } = useFormatter();
+  return (
+    <Column align="flex-end" style={styles.verdict}>
+      <Text variant="footnote" color="muted" style={styles.status}>
+        {t(`eclipse.status.${circumstances.status}`)}
+      </Text>
+      {circumstances.status === 'total' && (
+        <Text variant="bodyStrong" color="accent">
+          {formatDuration(circumstances.durationS)}
+        </Text>
+      )}
+      {circumstances.status === 'partial' && (
+        <Text variant="bodyStrong">{formatCoverage(circumstances.visibleObscuration)}</Text>
+      )}
+    </Column>
+  );
+}
+
+interface Props {
+  observation: Observation;
+  locality?: string | null;
+  onPick: (place: Place) => void;
+}
+
+/** Memoised, because most rows stay from one keystroke to the next. */
+export const PlaceRow = memo(function PlaceRow({ observation, locality, onPick }: Props) {
+  const { t, formatPlaceName, formatCountry, formatVerdict } = useFormatter();
+  const { place, circumstances } = observation;
+  const name = formatPlaceName(place);
+  const detail = joinDetails(formatCountry(place.countryCode), locality);
+  const edgeWarning = circumstances.isAtEdge && t('eclipse.atEdge');
+  return (
+    <Touchable
+      aria-label={joinDetails(name, detail, formatVerdict(circumstances), edgeWarning)}
+      onPress={() => onPick(place)}
+      style={styles.row}
+      testID="place-row"
+    >
+      <EclipseDrawing observation={observation} size={DRAWING_SIZE} />
+      <Column isFlexible>
+        <Text variant="heading" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+        {edgeWarning && (
+          <Text variant="captionStrong" color="danger">
+            {edgeWarning}
+          </Text>
+        )}
+      </Column>
+      <VerdictFigure circumstances={circumstances} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  name: { fontSize: 18, lineHeight: 24 },
+  verdict: { maxWidth: '32%', paddingRight: SPACING.xs },
+  status: { textAlign: 'right' },
+});
