@@ -1,6 +1,7 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { EclipseDayProvider } from '../components/eclipseDay/EclipseDayProvider';
 import { useOptionalSelection } from '../components/plans/useSelection';
 import { NotificationTapHandler } from '../components/reminders/NotificationTapHandler';
 import { ReminderSyncProvider } from '../components/reminders/ReminderSyncProvider';
@@ -29,20 +30,22 @@ export default function RootLayout() {
     <ToastProvider>
       <ReminderSyncProvider>
         <StorageBanner />
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: colors.background },
-          }}
-        >
-          <Stack.Protected guard={isOnboarded} redirectTo="/onboarding">
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="horizon" />
-            <Stack.Screen name="reminders" />
-          </Stack.Protected>
-        </Stack>
+        <EclipseDayProvider>
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              contentStyle: { backgroundColor: colors.background },
+            }}
+          >
+            <Stack.Protected guard={isOnboarded} redirectTo="/onboarding">
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="horizon" />
+              <Stack.Screen name="reminders" />
+            </Stack.Protected>
+          </Stack>
+        </EclipseDayProvider>
         {isOnboarded && <NotificationTapHandler />}
-      </ReminderSyncProvider>{' '}
+      </ReminderSyncProvider>
     </ToastProvider>
   );
 }

@@ -23,6 +23,7 @@ import { sky } from './sky';
 import { skyStages } from './skyStages';
 import { skyline } from './skyline';
 import { spotDetail } from './spotDetail';
+import { spotLink } from './spotLink';
 import { spots } from './spots';
 import { travel } from './travel';
 import { weather } from './weather';
@@ -55,6 +56,7 @@ export const TRANSLATIONS = {
   skyStages,
   skyline,
   spotDetail,
+  spotLink,
   spots,
   travel,
   weather,
