@@ -42,6 +42,9 @@ export default function RootLayout() {
               <Stack.Screen name="horizon" />
               <Stack.Screen name="reminders" />
             </Stack.Protected>
+            <Stack.Protected guard={!isOnboarded} redirectTo="/">
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
           </Stack>
         </EclipseDayProvider>
         {isOnboarded && <NotificationTapHandler />}
