@@ -5,8 +5,9 @@ import type { Rating } from '../../services/spots/rule';
 const MAX_SHORTLIST_SIZE = 120;
 const MIN_SPACING_KM = 35;
 const SPACING_STEP_KM = 1;
-/** Spots other than Best ones keep this many times the spacing. */
+/** A town that is neither a Best Spot nor a city keeps this many times the spacing. */
 const WIDE_SPACING_FACTOR = 1.5;
+const MIN_CITY_POPULATION = 100_000;
 /** A country lists this many of its top towns even when they have no badge. */
 const MIN_COUNTRY_SIZE = 4;
 /** A town with ten times the population is preferred to one that scores up to this much more. */
@@ -21,6 +22,12 @@ function getPriority({ town, rating }: RatedTown): number {
   return rating.score + SCORE_PER_POPULATION_DECADE * Math.log10(town.population + 1);
 }
 
+function getSpacingFactor({ town, rating }: RatedTown): number {
+  return rating.badge === 'best' || town.population >= MIN_CITY_POPULATION
+    ? 1
+    : WIDE_SPACING_FACTOR;
+}
+
 function selectSpaced(candidates: RatedTown[], spacingKm: number): RatedTown[] {
   const selected: RatedTown[] = [];
   for (const candidate of candidates) {
@@ -28,7 +35,7 @@ function selectSpaced(candidates: RatedTown[], spacingKm: number): RatedTown[] {
       ({ town }) => town.countryCode === candidate.town.countryCode,
     );
     const isEligible = candidate.rating.badge !== null || inCountry.length < MIN_COUNTRY_SIZE;
-    const minDistanceKm = spacingKm * (candidate.rating.badge === 'best' ? 1 : WIDE_SPACING_FACTOR);
+    const minDistanceKm = spacingKm * getSpacingFactor(candidate);
     if (
       isEligible &&
       inCountry.every(({ town }) => getDistanceKm(town, candidate.town) >= minDistanceKm)

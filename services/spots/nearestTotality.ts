@@ -1,0 +1,77 @@
+import { loadSpotTable } from '../../database/bundled/spots';
+import { COORDINATE_SCALE, getTown, loadTownTable } from '../../database/bundled/towns';
+import { memoizeByIdentity } from '../cache/memoizeByIdentity';
+import type { Circumstances } from '../eclipse';
+import { getBearingDeg, getDistanceKm, type Coordinates } from '../geo/sphere';
+import { getObservation, type Observation } from '../places/observation';
+import { listShortlistTowns, rateSpot } from './recommendedSpots';
+
+const MIN_NEAR_MISS_OBSCURATION = 0.9;
+
+export interface Destination {
+  /** `both` when the nearest town inside the path is also the nearest recommended spot. */
+  kind: 'nearest' | 'recommended' | 'both';
+  observation: Observation;
+  distanceKm: number;
+  bearingDeg: number;
+  isInOtherCountry: boolean;
+  /** True when its clocks differ from the origin's on the day of the event. */
+  isInOtherTimeZone: boolean;
+}
+
+/** How a place misses totality, or null when totality is certain there. */
+export function getShortfall({ status, isAtEdge, visibleObscuration }: Circumstances) {
+  if (isAtEdge) return 'edge';
+  if (status === 'total') return null;
+  if (status === 'none') return 'notVisible';
+  return visibleObscuration >= MIN_NEAR_MISS_OBSCURATION ? 'nearMiss' : 'partial';
+}
+
+/** Reads the coordinate columns directly, because building thousands of towns exceeds a frame. */
+function findNearestRow(origin: Coordinates, townIndexes: number[]): number | undefined {
+  const { lats, lons } = loadTownTable();
+  const distancesKm = townIndexes.map((index) =>
+    getDistanceKm(origin, {
+      lat: lats[index]! / COORDINATE_SCALE,
+      lon: lons[index]! / COORDINATE_SCALE,
+    }),
+  );
+  return townIndexes[distancesKm.indexOf(Math.min(...distancesKm))];
+}
+
+function createDestination(
+  kind: Destination['kind'],
+  origin: Observation,
+  townIndex: number,
+): Destination {
+  const town = getTown(townIndex);
+  const observation = getObservation(origin.eventId, town);
+  return {
+    kind,
+    observation,
+    distanceKm: getDistanceKm(origin.place, town),
+    bearingDeg: getBearingDeg(origin.place, town),
+    isInOtherCountry: town.countryCode !== origin.place.countryCode,
+    isInOtherTimeZone: observation.utcOffsetMin !== origin.utcOffsetMin,
+  };
+}
+
+/**
+ * The nearest town at least 15 km inside the path whose Sun is above its skyline, then the nearest
+ * shortlisted spot with a badge. Loads the town table.
+ */
+export const findNearestTotality = memoizeByIdentity((origin: Observation): Destination[] => {
+  const { eventId, place } = origin;
+  const nearestIndex = findNearestRow(place, loadSpotTable().events[eventId].destinations);
+  if (nearestIndex === undefined) return [];
+  const recommended = listShortlistTowns(eventId)
+    .map((town) => ({ town, distanceKm: getDistanceKm(place, town) }))
+    .sort((first, second) => first.distanceKm - second.distanceKm)
+    .find(({ town }) => rateSpot(eventId, town).rating.badge !== null)?.town;
+
+  if (recommended?.index === nearestIndex) return [createDestination('both', origin, nearestIndex)];
+  const nearest = createDestination('nearest', origin, nearestIndex);
+  return recommended
+    ? [nearest, createDestination('recommended', origin, recommended.index)]
+    : [nearest];
+});
