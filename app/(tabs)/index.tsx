@@ -12,6 +12,8 @@ import { HomeStats } from '../../components/home/HomeStats';
 import { EventSelector } from '../../components/plans/EventSelector';
 import { useSelection } from '../../components/plans/useSelection';
 import { RemindersRow } from '../../components/reminders/RemindersRow';
+import { NearestTotalityCard } from '../../components/spots/NearestTotalityCard';
+import { AfterFirstPaint } from '../../components/ui/AfterFirstPaint';
 import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
@@ -36,12 +38,16 @@ export default function HomeRoute() {
         circumstances={circumstances}
         action={{ label: t('horizon.title'), onPress: () => router.navigate('/horizon') }}
       />
-      {circumstances.status === 'none' ? (
+      {circumstances.status === 'none' && (
         <NotVisibleNotice
           circumstances={circumstances}
           action={{ label: t('home.notVisible.action'), onPress: openSearch }}
         />
-      ) : (
+      )}
+      <AfterFirstPaint>
+        <NearestTotalityCard observation={observation} />
+      </AfterFirstPaint>
+      {circumstances.status !== 'none' && (
         <>
           <HomeStats observation={observation} />
           <ContactTable observation={observation} />
