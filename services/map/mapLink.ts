@@ -1,0 +1,18 @@
+import { EVENT_IDS, type EventId } from '../../constants/eclipses';
+import type { Place } from '../../database/place';
+import { resolveLinkedPlace } from '../links/linkedPlace';
+import { parseSpotLink, type QueryParams, type SpotLinkError } from '../links/parseSpotLink';
+
+/** A `/map` link takes the query of a `/spot` link, in which the point and the event are optional. */
+export function resolveMapLink(
+  params: QueryParams,
+  defaultEventId: EventId,
+): { eventId: EventId; pin: Place | null } | { error: SpotLinkError } {
+  const event = params.event ?? defaultEventId;
+  if (params.lat === undefined && params.lon === undefined) {
+    const eventId = EVENT_IDS.find((candidate) => candidate === event);
+    return eventId ? { eventId, pin: null } : { error: { param: 'event', reason: 'unknownEvent' } };
+  }
+  const { link, error } = parseSpotLink({ ...params, event });
+  return link ? { eventId: link.event, pin: resolveLinkedPlace(link) } : { error };
+}

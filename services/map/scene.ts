@@ -1,0 +1,50 @@
+import type { OverlayKind } from '../../constants/map';
+import type { PathOverlay } from '../../database/bundled/pathOverlays';
+import { listVisibleTiles, type BaseLayer } from './baseTiles';
+import { getScale, type Viewport } from './camera';
+import { getOverlayGeometry } from './overlays';
+import { createShape, formatFillPath, formatStrokePath, type Shape } from './pathData';
+
+/** Rivers and lakes are accurate to a few kilometres: closer in, a town could change banks. */
+const INLAND_WATER_MAX_ZOOM = 8.5;
+
+/** SVG path data in screen points. */
+export interface Scene extends Record<BaseLayer | 'land', string> {
+  overlays: { kind: OverlayKind; value: number; fillPath: string; strokePath: string }[];
+}
+
+/** The sea is drawn over this square. The inset keeps land from showing along the world's edge. */
+function createLandShape(zoom: number): Shape {
+  const min = 1 / getScale(zoom);
+  const max = 1 - min;
+  return createShape([
+    [min, min],
+    [max, min],
+    [max, max],
+    [min, max],
+  ]);
+}
+
+export function buildScene(viewport: Viewport, overlays: PathOverlay[]): Scene {
+  const { zoom } = viewport.camera;
+  const tiles = listVisibleTiles(viewport);
+  const getShapes = (layer: BaseLayer) => tiles.flatMap((tile) => tile[layer]);
+  const hasInlandWater = zoom <= INLAND_WATER_MAX_ZOOM;
+  return {
+    land: formatFillPath([createLandShape(zoom)], viewport),
+    sea: formatFillPath(getShapes('sea'), viewport),
+    coast: formatStrokePath(getShapes('coast'), viewport),
+    lakes: hasInlandWater ? formatFillPath(getShapes('lakes'), viewport) : '',
+    rivers: hasInlandWater ? formatStrokePath(getShapes('rivers'), viewport) : '',
+    borders: formatStrokePath(getShapes('borders'), viewport),
+    overlays: overlays.map((overlay) => {
+      const { fillRings, outlines } = getOverlayGeometry(overlay);
+      return {
+        kind: overlay.kind,
+        value: overlay.value,
+        fillPath: formatFillPath(fillRings.map(createShape), viewport),
+        strokePath: formatStrokePath(outlines.map(createShape), viewport),
+      };
+    }),
+  };
+}
