@@ -5,6 +5,7 @@ import { expoConnectivity } from './services/connectivity/expoConnectivity';
 import { systemDevice } from './services/device/systemDevice';
 import { expoKeepAwake } from './services/keepAwake/expoKeepAwake';
 import { expoLocation } from './services/location/expoLocation';
+import { getGoogleTileMap } from './services/map/googleTileMap';
 import { expoNotifications } from './services/notifications/expoNotifications';
 import { expoOrientation } from './services/orientation/expoOrientation';
 import { createOpenMeteoPlaceSearch } from './services/search/openMeteoPlaceSearch';
@@ -27,4 +28,5 @@ registerApp({
   connectivity: expoConnectivity,
   widget: systemWidget,
   orientation: expoOrientation,
+  tileMap: getGoogleTileMap(),
 });

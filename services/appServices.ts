@@ -4,6 +4,7 @@ import type { ConnectivityService } from './connectivity/connectivity';
 import type { DeviceService } from './device/device';
 import type { KeepAwakeService } from './keepAwake/keepAwake';
 import type { LocationService } from './location/location';
+import type { TileMap } from './map/tileMap';
 import type { NotificationService } from './notifications/notifications';
 import type { OrientationService } from './orientation/orientation';
 import type { PlaceSearch } from './search/placeSearch';
@@ -27,4 +28,6 @@ export interface AppServices {
   connectivity: ConnectivityService;
   widget: WidgetService;
   orientation: OrientationService;
+  /** Null when the build has no map key. */
+  tileMap: TileMap | null;
 }

@@ -8,13 +8,13 @@ import { LowSunNotice } from '../../components/eclipse/LowSunNotice';
 import { NotVisibleNotice } from '../../components/eclipse/NotVisibleNotice';
 import { PlaceHero } from '../../components/eclipse/PlaceHero';
 import { HomeCountdown } from '../../components/home/HomeCountdown';
+import { HomeLinks } from '../../components/home/HomeLinks';
 import { HomeStats } from '../../components/home/HomeStats';
+import { MapThumbnail } from '../../components/map/MapThumbnail';
 import { EventSelector } from '../../components/plans/EventSelector';
 import { useSelection } from '../../components/plans/useSelection';
-import { RemindersRow } from '../../components/reminders/RemindersRow';
 import { NearestTotalityCard } from '../../components/spots/NearestTotalityCard';
 import { AfterFirstPaint } from '../../components/ui/AfterFirstPaint';
-import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { TwilightBackdrop } from '../../components/ui/TwilightBackdrop';
@@ -51,9 +51,10 @@ export default function HomeRoute() {
         <>
           <HomeStats observation={observation} />
           <ContactTable observation={observation} />
-          <Card padding="list">
-            <RemindersRow observation={observation} />
-          </Card>
+          <AfterFirstPaint>
+            <MapThumbnail observation={observation} />
+            <HomeLinks observation={observation} />
+          </AfterFirstPaint>
         </>
       )}
     </Screen>

@@ -5,6 +5,7 @@ import { useCountdownTarget } from '../eclipse/useCountdown';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { CountdownDigits } from './CountdownDigits';
+import { LiveButton } from './LiveButton';
 import { PassedCard } from './PassedCard';
 
 export function HomeCountdown({ circumstances }: { circumstances: Circumstances }) {
@@ -13,11 +14,14 @@ export function HomeCountdown({ circumstances }: { circumstances: Circumstances 
   if (target === 'notVisible') return null;
   if (target === 'passed') return <PassedCard eventId={circumstances.eventId} />;
   return (
-    <Column>
-      <Text variant="caption" color="muted">
-        {t(`eclipse.countdownTo.${target.id}`)}
-      </Text>
-      <CountdownDigits targetMs={target.timeMs} />
-    </Column>
+    <>
+      <Column>
+        <Text variant="caption" color="muted">
+          {t(`eclipse.countdownTo.${target.id}`)}
+        </Text>
+        <CountdownDigits targetMs={target.timeMs} />
+      </Column>
+      <LiveButton circumstances={circumstances} />
+    </>
   );
 }

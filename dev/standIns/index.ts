@@ -10,6 +10,7 @@ import { devOrientation } from './orientation';
 import { devPlaceSearch } from './placeSearch';
 import { devSpeech } from './speech';
 import { devKeyValueStore } from './store';
+import { getDevTileMap } from './tileMap';
 import { devVibration } from './vibration';
 import { devWidget } from './widget';
 
@@ -27,4 +28,8 @@ export const devServices: AppServices = {
   connectivity: devConnectivity,
   widget: devWidget,
   orientation: devOrientation,
+  // A getter, so that the dev panel can change it without a reload.
+  get tileMap() {
+    return getDevTileMap();
+  },
 };
