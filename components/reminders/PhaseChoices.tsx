@@ -60,9 +60,9 @@ function PhaseRow({ observation, reminders, milestone }: Props & { milestone: Re
                 key={leadTimeMin}
                 role="checkbox"
                 isFlexible
-                label={t(`reminders.leadTime.${leadTimeMin}`)}
+                label={t(`reminders.leadTime.min${leadTimeMin}`)}
                 spokenLabel={t('reminders.before', {
-                  leadTime: t(`reminders.leadTime.${leadTimeMin}`),
+                  leadTime: t(`reminders.leadTime.min${leadTimeMin}`),
                 })}
                 isSelected={choice.leadTimesMin.includes(leadTimeMin)}
                 onPress={() => updateReminders({ [phase]: toggleLeadTime(choice, leadTimeMin) })}

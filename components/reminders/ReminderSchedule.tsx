@@ -34,7 +34,7 @@ export function ReminderSchedule({ observation: { utcOffsetMin }, reminders }: P
             <Column isFlexible>
               <Text>{t(`eclipse.milestone.${milestone.id}`)}</Text>
               <Text variant="caption" color="muted">
-                {t('reminders.before', { leadTime: t(`reminders.leadTime.${leadTimeMin}`) })}
+                {t('reminders.before', { leadTime: t(`reminders.leadTime.min${leadTimeMin}`) })}
               </Text>
             </Column>
             <Text variant="figure">{formatTime(triggerMs, utcOffsetMin)}</Text>

@@ -1,10 +1,10 @@
 import { defineTranslations } from './defineTranslations';
 
 const MINUTE_LEAD_TIMES = {
-  5: '5\u00A0min',
-  15: '15\u00A0min',
-  30: '30\u00A0min',
-  60: '60\u00A0min',
+  min5: '5\u00A0min',
+  min15: '15\u00A0min',
+  min30: '30\u00A0min',
+  min60: '60\u00A0min',
 };
 
 export const reminders = defineTranslations({
@@ -16,7 +16,7 @@ export const reminders = defineTranslations({
     setCount_other: '{{count}} set',
     next: 'Next reminder · {{date}}',
     schedule: 'What will arrive',
-    leadTime: { ...MINUTE_LEAD_TIMES, 1440: '1\u00A0day' },
+    leadTime: { ...MINUTE_LEAD_TIMES, min1440: '1\u00A0day' },
     before: '{{leadTime}} before',
     phasePassed: 'passed',
     pastSkipped: 'Times already past are skipped.',
@@ -64,7 +64,7 @@ export const reminders = defineTranslations({
     setCount_other: '{{count}} programados',
     next: 'Próximo aviso · {{date}}',
     schedule: 'Lo que recibirás',
-    leadTime: { ...MINUTE_LEAD_TIMES, 1440: '1\u00A0día' },
+    leadTime: { ...MINUTE_LEAD_TIMES, min1440: '1\u00A0día' },
     before: '{{leadTime}} antes',
     phasePassed: 'ya pasó',
     pastSkipped: 'Se omiten las horas que ya han pasado.',
@@ -113,7 +113,7 @@ export const reminders = defineTranslations({
     setCount_other: '{{count}} agendados',
     next: 'Próximo lembrete · {{date}}',
     schedule: 'O que vai receber',
-    leadTime: { ...MINUTE_LEAD_TIMES, 1440: '1\u00A0dia' },
+    leadTime: { ...MINUTE_LEAD_TIMES, min1440: '1\u00A0dia' },
     before: '{{leadTime}} antes',
     phasePassed: 'já passou',
     pastSkipped: 'As horas que já passaram são ignoradas.',
@@ -163,7 +163,7 @@ export const reminders = defineTranslations({
     setCount_other: '{{count}} programate',
     next: 'Următorul memento · {{date}}',
     schedule: 'Ce vei primi',
-    leadTime: { ...MINUTE_LEAD_TIMES, 1440: '1\u00A0zi' },
+    leadTime: { ...MINUTE_LEAD_TIMES, min1440: '1\u00A0zi' },
     before: 'cu {{leadTime}} înainte',
     phasePassed: 'a trecut',
     pastSkipped: 'Orele care au trecut deja sunt omise.',

@@ -69,13 +69,10 @@ export function getAim(attitude: Attitude, declinationDeg: number): Aim {
   const altitudeDeg = Math.asin(clamp(back.up, -1, 1)) / RAD_PER_DEG;
   const { start, end } = altitudeDeg < 0 ? DOWNWARD_BLEND_DEG : UPWARD_BLEND_DEG;
   const topWeight = clamp((altitudeDeg - start) / (end - start), 0, 1);
+  // Dividing by the cosine gives the back's horizontal part unit length, so the blend is even.
+  const backScale = (1 - topWeight) / Math.cos(altitudeDeg * RAD_PER_DEG);
   // With the back facing the sky, the top edge points behind the holder.
-  const forward = combineVectors(
-    back,
-    1 - topWeight,
-    top,
-    altitudeDeg < 0 ? topWeight : -topWeight,
-  );
+  const forward = combineVectors(back, backScale, top, altitudeDeg < 0 ? topWeight : -topWeight);
   return {
     headingDeg: normalizeBearing(
       Math.atan2(forward.east, forward.north) / RAD_PER_DEG + declinationDeg,

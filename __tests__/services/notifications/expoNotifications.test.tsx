@@ -3,12 +3,20 @@ import { AppState, Platform } from 'react-native';
 
 import { expoNotifications } from '../../../services/notifications/expoNotifications';
 
-jest.mock('expo-notifications');
+// jest-expo has no mock of the Android channel module, so the library cannot be automocked.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
 
 const library = jest.mocked(Notifications);
-const TAP = {
-  actionIdentifier: Notifications.DEFAULT_ACTION_IDENTIFIER,
-} as Notifications.NotificationResponse;
+const TAP = { actionIdentifier: 'default' } as Notifications.NotificationResponse;
 
 beforeEach(() => jest.resetAllMocks());
 
