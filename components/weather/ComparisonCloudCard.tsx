@@ -43,7 +43,7 @@ export function ComparisonCloudCard({ observation, comparedPlaces, outlooks }: P
       />
       {hasOtherPlaces && (
         <>
-          <Column gap="xs">
+          <Column gap="sm">
             {rows.map(({ place, outlook }) => (
               <CloudBarRow
                 key={place.key}

@@ -46,16 +46,16 @@ export function HourlyCard({ observation, circumstances, outlook }: Props) {
         markers={markers}
       />
       <Divider />
-      <Row isWrapping justify="space-between" gap="sm">
+      <Row align="flex-start" gap="sm">
         {markers.map(({ id, timeMs }) => (
-          <Column key={id} accessible>
+          <Column key={id} accessible isFlexible align="center">
             <Text
               variant="bodyStrong"
               color={id === circumstances.visiblePeak.id ? 'accent' : 'text'}
             >
               {formatTime(timeMs, utcOffsetMin)}
             </Text>
-            <Text variant="footnote" color="muted">
+            <Text variant="footnote" color="muted" isCentered>
               {t(`eclipse.milestone.${id}`)}
             </Text>
           </Column>

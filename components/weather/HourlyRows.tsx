@@ -29,7 +29,7 @@ function HourRow({ hour, utcOffsetMin, isNearestToMax }: RowProps) {
   const color = isNearestToMax ? 'accent' : 'text';
   return (
     <Column accessible gap="xs" testID="hourly-row">
-      <Row isWrapping justify="space-between" style={styles.values}>
+      <Row isWrapping justify="space-between" style={styles.summary}>
         <Text variant="bodyStrong" color={color}>
           {formatTime(hour.timeMs, utcOffsetMin, 'hour')}
         </Text>
@@ -40,9 +40,9 @@ function HourRow({ hour, utcOffsetMin, isNearestToMax }: RowProps) {
           )}
         </Text>
       </Row>
-      <Row isWrapping justify="space-between" style={styles.values}>
+      <Row isWrapping gap="xs">
         {values.map(([name, value]) => (
-          <Column key={name}>
+          <Column key={name} style={styles.value}>
             <Text variant="footnote" color="muted">
               {t(`forecast.value.${name}`)}
             </Text>
@@ -82,5 +82,7 @@ export function HourlyRows({ hours, utcOffsetMin, maxMs }: Props) {
 }
 
 const styles = StyleSheet.create({
-  values: { columnGap: SPACING.sm },
+  summary: { columnGap: SPACING.sm },
+  // Five values share a row at 390 pt, and wrap after the cloud layers at 320 pt.
+  value: { flexGrow: 1, minWidth: 61 },
 });

@@ -6,7 +6,8 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { useChartColors } from './useChartColors';
 
-const MAX_LABEL_SCALE = 1.3;
+/** Twelve larger labels would touch on a narrow phone. */
+const MAX_LABEL_SCALE = 1.2;
 
 /** Twelve bars on a fixed 0..100% scale, so that the charts of two places can be compared. */
 export function MonthlyCloudChart({

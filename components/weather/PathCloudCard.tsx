@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { getEventMonthCloudPct } from '../../services/climate/cloudHistory';
 import { joinDetails } from '../../services/i18n/formatter';
 import type { Observation } from '../../services/places/observation';
-import { getPathCloud, type CountryCloud } from '../../services/weather/pathCloud';
+import { getPathCloud } from '../../services/weather/pathCloud';
 import { useFormatter } from '../root/LocaleProvider';
 import { Card, Divider } from '../ui/Card';
-import { Row } from '../ui/Layout';
-import { StatGrid, type Stat } from '../ui/StatGrid';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { CardHeading } from './CardHeading';
 import { PathCloudChart } from './PathCloudChart';
@@ -21,23 +20,10 @@ export function PathCloudCard({ observation }: { observation: Observation }) {
   const { eventId, place, circumstances } = observation;
   const pathCloud = useMemo(() => getPathCloud(eventId), [eventId]);
   const cloudPct = getEventMonthCloudPct(eventId, place);
-  const ranking = [...pathCloud.countries].sort(
-    (first, second) => first.cloudPct - second.cloudPct,
-  );
-
-  function createStat(rank: 'clearest' | 'cloudiest', country: CountryCloud): Stat {
-    return {
-      value: formatCountry(country.key),
-      label: joinDetails(t(`cloudHistory.path.${rank}`), formatPercent(country.cloudPct)),
-    };
-  }
-
+  const subtitle = t('cloudHistory.path.subtitle', { month: formatEventDate(eventId, 'month') });
   return (
     <Card testID="path-cloud">
-      <CardHeading
-        title={t('cloudHistory.path.title')}
-        subtitle={t('cloudHistory.path.subtitle', { month: formatEventDate(eventId, 'month') })}
-      />
+      <CardHeading title={t('cloudHistory.path.title')} subtitle={subtitle} />
       {cloudPct !== null && (
         <Row gap="sm">
           <View style={[styles.swatch, { backgroundColor: colors.highlight }]} />
@@ -52,22 +38,29 @@ export function PathCloudCard({ observation }: { observation: Observation }) {
       )}
       <PathCloudChart
         pathCloud={pathCloud}
+        spokenLabel={subtitle}
         marker={cloudPct === null ? null : { lon: place.lon, cloudPct }}
       />
       <Text variant="footnote" color="muted">
         {t('cloudHistory.path.gaps')}
       </Text>
       <Divider />
-      <StatGrid
-        stats={[
-          createStat('clearest', ranking[0]!),
-          createStat('cloudiest', ranking[ranking.length - 1]!),
-        ]}
-      />
+      <Row isWrapping align="flex-start" style={styles.countries}>
+        {pathCloud.countries.map((country) => (
+          <Column key={country.key} accessible style={styles.country}>
+            <Text variant="bodyStrong">{formatPercent(country.cloudPct)}</Text>
+            <Text variant="footnote" color="muted">
+              {formatCountry(country.key)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  countries: { rowGap: SPACING.sm },
+  country: { width: '33.3%' },
   swatch: { width: 10, height: 10, borderRadius: RADII.pill },
 });

@@ -1,114 +1,103 @@
+import { Fragment } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Line, Text as SvgText } from 'react-native-svg';
 
 import { FONTS } from '../../constants/theme';
 import type { PathCloud } from '../../services/weather/pathCloud';
 import { useFormatter } from '../root/LocaleProvider';
 import { useElementSize } from '../ui/useElementSize';
 import { LABEL_ROW_COUNT, placeAxisLabels } from './axisLabels';
+import { CloudArea } from './CloudArea';
 import { useChartColors } from './useChartColors';
 
-const PLOT_HEIGHT = 148;
-const INSET = 8;
-const GRID_PERCENTS = [0, 50, 100];
+const PLOT_TOP = 10;
+const PLOT_BOTTOM = 140;
+const GRID_STEP_PCT = 25;
 /** The axis extends this far past the outermost towns, so that a place near an end is marked. */
-const MARGIN_DEG = 3;
+const MARGIN_DEG = 2;
+/** Bands further apart than this are not joined by a solid line. */
+const MAX_JOINED_SPAN_DEG = 4;
 const LABEL_FONT_SIZE = 11;
-const LABEL_LINE_HEIGHT = 17;
-/** An upper estimate of a label's mean character width. */
-const LABEL_CHARACTER_WIDTH = 7.2;
 const MAX_LABEL_SCALE = 1.3;
-
-function getY(cloudPct: number): number {
-  return INSET + (1 - cloudPct / 100) * (PLOT_HEIGHT - 2 * INSET);
-}
+/** In multiples of the font size. The character width is an upper estimate of the mean. */
+const LABEL_METRICS = { lineHeight: 1.5, characterWidth: 0.62, gutterWidth: 3 };
 
 interface Props {
   pathCloud: PathCloud;
   /** The selected place. Null when it has no cloud history. */
   marker: { lon: number; cloudPct: number } | null;
+  spokenLabel: string;
 }
 
-export function PathCloudChart({ pathCloud: { bands, countries }, marker }: Props) {
+export function PathCloudChart({ pathCloud: { bands, countries }, marker, spokenLabel }: Props) {
   const { formatCountry, formatPercent } = useFormatter();
   const colors = useChartColors();
   const [{ width }, handleLayout] = useElementSize();
-  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
-  const westLon = bands[0]!.key - MARGIN_DEG;
-  const eastLon = bands[bands.length - 1]!.key + 1 + MARGIN_DEG;
-  const bandWidth = width / (eastLon - westLon);
-  const getX = (lon: number) => (lon - westLon) * bandWidth;
-  const barPath = bands
-    .map(({ key, cloudPct }) => `M${getX(key + 0.5)} ${getY(0)}V${getY(Math.max(cloudPct, 1))}`)
-    .join('');
-  const labels = placeAxisLabels(
-    [...countries]
-      .sort((first, second) => second.townCount - first.townCount)
-      .map(({ key, lon }) => {
-        const text = formatCountry(key);
-        return { text, x: getX(lon), width: text.length * LABEL_CHARACTER_WIDTH * labelScale };
-      }),
-    width,
-  );
-  const spokenLabel = countries
-    .map(({ key, cloudPct }) => `${formatCountry(key)} ${formatPercent(cloudPct)}`)
-    .join(', ');
-  const lineHeight = LABEL_LINE_HEIGHT * labelScale;
-  const height = PLOT_HEIGHT + LABEL_ROW_COUNT * lineHeight;
-  const font = {
-    fontFamily: FONTS.regular,
-    fontSize: LABEL_FONT_SIZE * labelScale,
-    fill: colors.muted,
-  };
+  const fontSize = LABEL_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const font = { fontFamily: FONTS.regular, fontSize, fill: colors.muted };
+  const lineHeight = fontSize * LABEL_METRICS.lineHeight;
+  const plotLeft = fontSize * LABEL_METRICS.gutterWidth;
+  const height = PLOT_BOTTOM + (LABEL_ROW_COUNT + 0.5) * lineHeight;
+
+  const westLon = bands[0]!.lon - MARGIN_DEG;
+  const eastLon = bands[bands.length - 1]!.lon + MARGIN_DEG;
+  const maxPct = Math.max(marker?.cloudPct ?? 0, ...bands.map(({ cloudPct }) => cloudPct));
+  const stepCount = Math.ceil(maxPct / GRID_STEP_PCT);
+  const getX = (lon: number) =>
+    plotLeft + ((width - plotLeft) * (lon - westLon)) / (eastLon - westLon);
+  const getY = (cloudPct: number) =>
+    PLOT_BOTTOM - ((PLOT_BOTTOM - PLOT_TOP) * cloudPct) / (stepCount * GRID_STEP_PCT);
+  const getRule = (cloudPct: number) => ({
+    x1: plotLeft,
+    x2: width,
+    y1: getY(cloudPct),
+    y2: getY(cloudPct),
+  });
+
+  const gridPercents = Array.from({ length: stepCount + 1 }, (_, index) => index * GRID_STEP_PCT);
+  const points = bands.map(({ lon, cloudPct }, index) => ({
+    x: getX(lon),
+    y: getY(cloudPct),
+    followsGap: lon - (bands[index - 1]?.lon ?? lon) > MAX_JOINED_SPAN_DEG,
+  }));
+  const labels = [...countries]
+    .sort((first, second) => second.townCount - first.townCount)
+    .map(({ key, lon }) => {
+      const text = formatCountry(key);
+      return { text, x: getX(lon), width: text.length * fontSize * LABEL_METRICS.characterWidth };
+    });
+
   return (
     <View accessible role="img" aria-label={spokenLabel} onLayout={handleLayout} style={{ height }}>
       <Svg width={width} height={height}>
-        {GRID_PERCENTS.map((percent) => (
-          <Line
-            key={percent}
-            x2={width}
-            y1={getY(percent)}
-            y2={getY(percent)}
-            stroke={colors.line}
-          />
+        {gridPercents.map((percent) => (
+          <Fragment key={percent}>
+            <Line {...getRule(percent)} stroke={colors.line} />
+            <SvgText {...font} y={getY(percent) + fontSize / 3}>
+              {formatPercent(percent)}
+            </SvgText>
+          </Fragment>
         ))}
-        <Path d={barPath} stroke={colors.cloud} strokeWidth={bandWidth * 0.72} />
-        {GRID_PERCENTS.slice(1).map((percent) => (
-          <SvgText
-            key={percent}
-            {...font}
-            x={width / 2}
-            y={getY(percent) + font.fontSize + 2}
-            textAnchor="middle"
-          >
-            {formatPercent(percent)}
-          </SvgText>
-        ))}
+        <CloudArea points={points} baselineY={PLOT_BOTTOM} />
         {marker && (
-          <>
-            <Line
-              x2={width}
-              y1={getY(marker.cloudPct)}
-              y2={getY(marker.cloudPct)}
-              stroke={colors.highlight}
-              strokeDasharray="3 4"
-            />
-            <Circle
-              cx={getX(marker.lon)}
-              cy={getY(marker.cloudPct)}
-              r={6}
-              fill={colors.highlight}
-              stroke={colors.card}
-              strokeWidth={2}
-            />
-          </>
+          <Line {...getRule(marker.cloudPct)} stroke={colors.highlight} strokeDasharray="3 4" />
         )}
-        {labels.map((label) => (
+        {marker && marker.lon > westLon && marker.lon < eastLon && (
+          <Circle
+            cx={getX(marker.lon)}
+            cy={getY(marker.cloudPct)}
+            r={6}
+            fill={colors.highlight}
+            stroke={colors.card}
+            strokeWidth={2}
+          />
+        )}
+        {placeAxisLabels(labels, width).map((label) => (
           <SvgText
             key={label.text}
             {...font}
             x={label.left + label.width / 2}
-            y={PLOT_HEIGHT + font.fontSize + label.rowIndex * lineHeight}
+            y={PLOT_BOTTOM + (label.rowIndex + 1.15) * lineHeight}
             textAnchor="middle"
           >
             {label.text}

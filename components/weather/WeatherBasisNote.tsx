@@ -1,4 +1,3 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { StyleSheet } from 'react-native';
 
 import type { EventId } from '../../constants/eclipses';
@@ -10,7 +9,6 @@ import { formatWeatherBasis, getWeatherBasis } from '../../services/weather/weat
 import { useFormatter } from '../root/LocaleProvider';
 import { useClockValue } from '../root/useClockValue';
 import { useDeviceActions } from '../root/useDeviceActions';
-import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -40,16 +38,16 @@ export function WeatherBasisNote({ eventId, outlooks }: Props) {
     fetchedAtMs === null ? null : Math.floor((nowMs - fetchedAtMs) / MS_PER_MINUTE) * MS_PER_MINUTE,
   );
   return (
-    <Row isWrapping justify="space-between" style={styles.note} testID="weather-basis">
-      <Row isWrapping gap="sm" style={styles.shrinkable}>
-        <Text variant="footnote" color="muted">
-          {formatWeatherBasis(formatter, eventId, { ageMs, hasHistory })}
-        </Text>
-        {isSample && <Badge variant="neutral" icon={FlaskConical} label={t('weather.sample')} />}
-      </Row>
+    <Row isWrapping style={styles.note} testID="weather-basis">
+      <Text variant="footnote" color="muted" style={styles.basis}>
+        {formatWeatherBasis(formatter, eventId, { ageMs, hasHistory })}
+        {isSample && (
+          <Text variant="footnoteStrong" color="accent">{`\n${t('weather.sample')}`}</Text>
+        )}
+      </Text>
       {fetchedAtMs !== null && (
-        <Row gap="md" style={styles.shrinkable}>
-          <CreditLink label={t('weather.credit')} url={OPEN_METEO_URL} />
+        <Row gap="sm" style={styles.shrinkable}>
+          <CreditLink label="Open-Meteo" url={OPEN_METEO_URL} />
           <CreditLink label={'CC\u00A0BY\u00A04.0'} url={OPEN_METEO_LICENCE_URL} />
         </Row>
       )}
@@ -59,6 +57,7 @@ export function WeatherBasisNote({ eventId, outlooks }: Props) {
 
 const styles = StyleSheet.create({
   note: { columnGap: SPACING.md },
+  basis: { flexGrow: 1, flexBasis: 150 },
   shrinkable: { flexShrink: 1 },
   link: { textDecorationLine: 'underline' },
 });

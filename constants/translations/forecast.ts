@@ -11,7 +11,7 @@ export const forecast = defineTranslations({
       partlyCloudy: 'Partly cloudy',
       mostlyCloudy: 'Mostly cloudy',
       overcast: 'Overcast',
-      highCloud: 'Only thin, high cloud',
+      highCloud: 'Thin, high cloud',
     },
     value: {
       cloud: 'Cloud',
@@ -31,8 +31,8 @@ export const forecast = defineTranslations({
         'Low and mid cloud hide the Sun; high cloud usually only veils it. Rain is the chance in the hour before. A dash means unknown.',
     },
     highCloud: {
-      title: 'The Sun should show through',
-      body: 'High cloud usually softens the view rather than hiding it. It is not a filter: you still need eclipse glasses.',
+      title: 'The cloud is only high and thin',
+      body: 'High cloud usually softens the view rather than hiding it, unless the Sun is low. It is not a filter: you still need eclipse glasses.',
     },
     heat: {
       hot: 'Strong heat: up to {{temperature}}',
@@ -75,7 +75,7 @@ export const forecast = defineTranslations({
       partlyCloudy: 'Nubes y claros',
       mostlyCloudy: 'Muy nuboso',
       overcast: 'Cielo cubierto',
-      highCloud: 'Solo nubes altas y finas',
+      highCloud: 'Nubes altas',
     },
     value: {
       cloud: 'Nubes',
@@ -95,8 +95,8 @@ export const forecast = defineTranslations({
         'Las nubes bajas y medias tapan el Sol; las altas suelen solo velarlo. La lluvia es la probabilidad en la hora anterior. Un guion indica que no hay dato.',
     },
     highCloud: {
-      title: 'El Sol debería verse a través',
-      body: 'Las nubes altas suelen difuminar la vista sin ocultarla. No son un filtro: sigues necesitando gafas de eclipse.',
+      title: 'Solo hay nubes altas y finas',
+      body: 'Las nubes altas suelen difuminar la vista sin ocultarla, salvo con el Sol bajo. No son un filtro: sigues necesitando gafas de eclipse.',
     },
     heat: {
       hot: 'Calor intenso: hasta {{temperature}}',
@@ -140,7 +140,7 @@ export const forecast = defineTranslations({
       partlyCloudy: 'Nuvens e abertas',
       mostlyCloudy: 'Muito nublado',
       overcast: 'Céu encoberto',
-      highCloud: 'Só nuvens altas e finas',
+      highCloud: 'Nuvens altas',
     },
     value: {
       cloud: 'Nuvens',
@@ -160,8 +160,8 @@ export const forecast = defineTranslations({
         'As nuvens baixas e médias tapam o Sol; as altas costumam apenas velá-lo. A chuva é a probabilidade na hora anterior. Um traço indica um valor desconhecido.',
     },
     highCloud: {
-      title: 'O Sol deverá ver-se através delas',
-      body: 'As nuvens altas costumam esbater a vista sem a esconder. Não são um filtro: continua a precisar de óculos de eclipse.',
+      title: 'Só há nuvens altas e finas',
+      body: 'As nuvens altas costumam esbater a vista sem a esconder, exceto com o Sol baixo. Não são um filtro: continua a precisar de óculos de eclipse.',
     },
     heat: {
       hot: 'Calor intenso: até {{temperature}}',
@@ -204,7 +204,7 @@ export const forecast = defineTranslations({
       partlyCloudy: 'Parțial noros',
       mostlyCloudy: 'Mai mult noros',
       overcast: 'Cer acoperit',
-      highCloud: 'Doar nori înalți, subțiri',
+      highCloud: 'Nori înalți',
     },
     value: {
       cloud: 'Nori',
@@ -224,8 +224,8 @@ export const forecast = defineTranslations({
         'Norii joși și medii ascund Soarele; cei înalți de obicei doar îl voalează. Ploaia este probabilitatea din ora precedentă. Liniuța înseamnă valoare necunoscută.',
     },
     highCloud: {
-      title: 'Soarele ar trebui să se vadă prin nori',
-      body: 'Norii înalți de obicei estompează imaginea fără să o ascundă. Nu sunt un filtru: ai nevoie în continuare de ochelari de eclipsă.',
+      title: 'Sunt doar nori înalți și subțiri',
+      body: 'Norii înalți de obicei estompează imaginea fără să o ascundă, dacă Soarele nu este jos. Nu sunt un filtru: ai nevoie în continuare de ochelari de eclipsă.',
     },
     heat: {
       hot: 'Caniculă: până la {{temperature}}',

@@ -1,12 +1,12 @@
 import { NEARBY_RADIUS_KM } from '../../constants/weather';
 import { getBearingDeg, getDistanceKm } from '../geo/sphere';
-import { getObservation, type Observation } from '../places/observation';
-import { listShortlistTowns } from '../spots/recommendedSpots';
+import type { Observation } from '../places/observation';
+import { listShortlistTowns, rateSpot } from '../spots/recommendedSpots';
 import type { CloudOutlooks, ForecastOutlook } from './cloudOutlook';
 
 /** A smaller difference is within a forecast's error and does not justify a journey. */
 export const MIN_IMPROVEMENT_PCT = 20;
-const MAX_SUGGESTION_COUNT = 3;
+const MAX_SUGGESTION_COUNT = 4;
 
 export interface NearbySpot {
   observation: Observation;
@@ -18,13 +18,13 @@ export interface ForecastSpot extends NearbySpot {
   outlook: ForecastOutlook;
 }
 
-/** The other recommended spots within NEARBY_RADIUS_KM that are sure of totality. */
+/** The other recommended spots within NEARBY_RADIUS_KM from which totality can be seen. */
 export function listNearbySpots({ eventId, place }: Observation): NearbySpot[] {
   return listShortlistTowns(eventId).flatMap((town) => {
     const distanceKm = getDistanceKm(place, town);
     if (town.key === place.key || distanceKm > NEARBY_RADIUS_KM) return [];
-    const observation = getObservation(eventId, town);
-    if (!observation.circumstances.sureWindow) return [];
+    const { observation, rating } = rateSpot(eventId, town);
+    if (rating.exclusion !== null) return [];
     return { observation, distanceKm, bearingDeg: getBearingDeg(place, town) };
   });
 }
@@ -37,13 +37,15 @@ export function listForecastSpots(spots: NearbySpot[], outlooks: CloudOutlooks):
   });
 }
 
-/** The spots with clearly less cloud than `cloudPct`, clearest first and then nearest. */
+/** The spots with clearly less cloud than `cloudPct`. Among similarly clear ones the nearest leads. */
 export function selectClearerSpots(spots: ForecastSpot[], cloudPct: number): ForecastSpot[] {
+  const minCloudPct = Math.min(...spots.map(({ outlook }) => outlook.cloudPct));
+  const getTier = ({ outlook }: ForecastSpot) =>
+    Math.floor((outlook.cloudPct - minCloudPct) / MIN_IMPROVEMENT_PCT);
   return spots
     .filter(({ outlook }) => cloudPct - outlook.cloudPct >= MIN_IMPROVEMENT_PCT)
     .sort(
-      (first, second) =>
-        first.outlook.cloudPct - second.outlook.cloudPct || first.distanceKm - second.distanceKm,
+      (first, second) => getTier(first) - getTier(second) || first.distanceKm - second.distanceKm,
     )
     .slice(0, MAX_SUGGESTION_COUNT);
 }

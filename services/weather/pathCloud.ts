@@ -18,14 +18,12 @@ interface CloudGroup<Key> {
   townCount: number;
 }
 
-export type CountryCloud = CloudGroup<string>;
-
-/** Mean cloud in the event's month over the towns in the path, from west to east. */
+/** Mean cloud in the event's month over the towns well inside the path, from west to east. */
 export interface PathCloud {
   /** Keyed by the western edge of each 1° band of longitude that has a town. */
   bands: CloudGroup<number>[];
   /** Keyed by country code. */
-  countries: CountryCloud[];
+  countries: CloudGroup<string>[];
 }
 
 function groupTowns<Key>(towns: TownCloud[], getKey: (town: TownCloud) => Key): CloudGroup<Key>[] {
