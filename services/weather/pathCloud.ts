@@ -22,7 +22,7 @@ interface CloudGroup<Key> {
 export interface PathCloud {
   /** Keyed by the western edge of each 1° band of longitude that has a town. */
   bands: CloudGroup<number>[];
-  /** Keyed by country code. */
+  /** Keyed by country code. A country with a single town has no average and is omitted. */
   countries: CloudGroup<string>[];
 }
 
@@ -51,6 +51,8 @@ export function getPathCloud(eventId: EventId): PathCloud {
   });
   return {
     bands: groupTowns(towns, ({ lon }) => Math.floor(lon)),
-    countries: groupTowns(towns, ({ countryCode }) => countryCode),
+    countries: groupTowns(towns, ({ countryCode }) => countryCode).filter(
+      ({ townCount }) => townCount > 1,
+    ),
   };
 }
