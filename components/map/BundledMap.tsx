@@ -1,0 +1,97 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import type { Bounds, Point } from '../../database/bundled/mapGeometry';
+import { findPlaceAt, placeAnnotations } from '../../services/map/annotations';
+import { toScreenPoint, zoomCamera } from '../../services/map/camera';
+import { buildCanvas, OVERSCAN_PT } from '../../services/map/canvas';
+import { unproject } from '../../services/map/projection';
+import { useFormatter } from '../root/LocaleProvider';
+import { AnnotationDrawing } from './AnnotationDrawing';
+import { DraggablePin } from './DraggablePin';
+import { MapLayer, MapLayerStack } from './MapLayers';
+import type { MapModel } from './mapModel';
+import { SceneDrawing } from './SceneDrawing';
+import { useLiveCamera } from './useLiveCamera';
+import { useMapColors } from './useMapColors';
+import { useMapGestures } from './useMapGestures';
+import { useWheelZoom } from './useWheelZoom';
+
+/** The vector map, which needs no network. */
+export function BundledMap({ model }: { model: MapModel }) {
+  const { eventId, size, clearArea, markers, pin } = model;
+  const formatter = useFormatter();
+  const colors = useMapColors();
+  const cameraState = useLiveCamera(model.camera, model.onCameraChange);
+  const { liveCamera, drawnCamera } = cameraState;
+
+  const { viewport, overlays, scene, backdropViewport, backdropScene } = useMemo(
+    () => buildCanvas(eventId, { ...size, camera: drawnCamera }),
+    [eventId, size, drawnCamera],
+  );
+  const annotations = useMemo(
+    () =>
+      placeAnnotations({
+        viewport,
+        clearArea: clearArea.map((side) => side + OVERSCAN_PT) as Bounds,
+        labelledOverlays: overlays,
+        markers,
+        pin,
+        hasPlaceNames: true,
+        formatter,
+      }),
+    [viewport, clearArea, overlays, markers, pin, formatter],
+  );
+
+  const dropPin = (worldPoint: Point) => model.onPinDrop(unproject(worldPoint));
+  const wheelProps = useWheelZoom(cameraState);
+  const gesture = useMapGestures(size, cameraState, {
+    onLongPress: dropPin,
+    onTap: (worldPoint) => {
+      const place = findPlaceAt(annotations, toScreenPoint(viewport, worldPoint));
+      if (place) model.onPlacePress(place);
+    },
+    onDoubleTap: ([x, y]) =>
+      model.onCameraChange(zoomCamera(model.camera, 1, x - size.width / 2, y - size.height / 2)),
+  });
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.map, { backgroundColor: colors.sea }]}
+      {...wheelProps}
+      testID="bundled-map"
+    >
+      <MapLayerStack liveCamera={liveCamera}>
+        <MapLayer viewport={backdropViewport}>
+          <SceneDrawing scene={backdropScene} />
+        </MapLayer>
+        <MapLayer viewport={viewport}>
+          <SceneDrawing scene={scene} />
+          <AnnotationDrawing annotations={annotations} />
+        </MapLayer>
+      </MapLayerStack>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={formatter.t('map.drawing')}
+          style={StyleSheet.absoluteFill}
+        />
+      </GestureDetector>
+      {pin && (
+        <DraggablePin
+          pin={pin}
+          size={size}
+          liveCamera={liveCamera}
+          onDrag={(worldPoint) => model.onPinDrag(unproject(worldPoint))}
+          onDrop={dropPin}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+});

@@ -1,0 +1,125 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import type { EventId } from '../../constants/eclipses';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import type { Bounds } from '../../database/bundled/mapGeometry';
+import type { Place } from '../../database/place';
+import type { ViewSize } from '../../services/map/camera';
+import { getPlaceCamera, getWholePathCamera, revealPoint } from '../../services/map/framing';
+import { unproject } from '../../services/map/projection';
+import { getObservation } from '../../services/places/observation';
+import { createPointPlace } from '../../services/places/pointPlace';
+import { getSelectedPlace } from '../../services/plans/selection';
+import { useDatabase } from '../root/appContext';
+import { useElementSize } from '../ui/useElementSize';
+import { CameraControls } from './CameraControls';
+import { HintCard } from './HintCard';
+import { MapFooter } from './MapFooter';
+import { MapHeader } from './MapHeader';
+import type { MapModel } from './mapModel';
+import { MapSurface } from './MapSurface';
+import { PinCard } from './PinCard';
+import { useMapMarkers } from './useMapMarkers';
+import { usePin } from './usePin';
+import { useTileStatus } from './useTileStatus';
+
+const MARGIN = SPACING.md;
+const CONTROL_EXTENT = MIN_TOUCH_SIZE + 2 * MARGIN;
+/** The panel never reaches the centre of the view, where "Drop a pin" puts the pin. */
+const MAX_PANEL_FRACTION = 0.5;
+
+interface Props {
+  eventId: EventId;
+  initialPin: Place | null;
+  size: ViewSize;
+}
+
+export function PathMap({ eventId, initialPin, size }: Props) {
+  const insets = useSafeAreaInsets();
+  const [panelSize, handlePanelLayout] = useElementSize();
+  const clearArea = useMemo(
+    (): Bounds => [
+      MARGIN,
+      insets.top + CONTROL_EXTENT,
+      size.width - CONTROL_EXTENT,
+      size.height - panelSize.height,
+    ],
+    [insets.top, size, panelSize.height],
+  );
+  const selectedPlace = useStore(useDatabase().selections, (selections) =>
+    getSelectedPlace(selections, eventId),
+  );
+  const markers = useMapMarkers(eventId, selectedPlace);
+  const { pin, readoutPlace, placePin, dragPin } = usePin(initialPin);
+  const { tileStatus, markTilesLoaded, toggleTiles } = useTileStatus();
+  const getCameraFor = (place: Place | null) =>
+    place ? getPlaceCamera(eventId, place, size) : getWholePathCamera(eventId, size, clearArea);
+  const [camera, setCamera] = useState(() => getCameraFor(initialPin ?? selectedPlace));
+
+  const model = useMemo((): MapModel => {
+    function showPin(place: Place): void {
+      placePin(place);
+      const maxY = size.height * (1 - MAX_PANEL_FRACTION);
+      setCamera(revealPoint({ ...size, camera }, place, maxY));
+    }
+    return {
+      eventId,
+      size,
+      clearArea,
+      camera,
+      markers,
+      pin,
+      onCameraChange: setCamera,
+      onPlacePress: showPin,
+      onPinDrag: dragPin,
+      onPinDrop: (coordinates) => showPin(createPointPlace(coordinates)),
+    };
+  }, [eventId, size, clearArea, camera, markers, pin, placePin, dragPin]);
+
+  return (
+    <>
+      <MapSurface model={model} tileStatus={tileStatus} onTilesLoaded={markTilesLoaded} />
+      <View style={[styles.controls, { paddingTop: insets.top + MARGIN }]}>
+        <MapHeader eventId={eventId} tileStatus={tileStatus} onToggleTiles={toggleTiles} />
+        <CameraControls
+          camera={camera}
+          onChange={setCamera}
+          onShowWholePath={() => setCamera(getCameraFor(null))}
+          onShowSelectedPlace={selectedPlace && (() => setCamera(getCameraFor(selectedPlace)))}
+        />
+      </View>
+      <View
+        onLayout={handlePanelLayout}
+        style={[
+          styles.panel,
+          { maxHeight: size.height * MAX_PANEL_FRACTION, paddingBottom: insets.bottom + MARGIN },
+        ]}
+      >
+        <MapFooter camera={camera} hasAttribution={tileStatus !== 'loaded'} />
+        {readoutPlace ? (
+          <PinCard
+            pin={getObservation(eventId, readoutPlace)}
+            selection={selectedPlace && getObservation(eventId, selectedPlace)}
+            onChange={placePin}
+          />
+        ) : (
+          <HintCard onDropPin={() => placePin(createPointPlace(unproject([camera.x, camera.y])))} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flex: 1, paddingHorizontal: MARGIN, gap: SPACING.sm, pointerEvents: 'box-none' },
+  panel: {
+    width: '100%',
+    maxWidth: 460,
+    paddingHorizontal: MARGIN,
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+});

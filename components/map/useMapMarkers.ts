@@ -1,0 +1,25 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import type { EventId } from '../../constants/eclipses';
+import type { Place } from '../../database/place';
+import { listMarkers, type MapMarker } from '../../services/map/markers';
+import { listRecommendedSpots } from '../../services/spots/recommendedSpots';
+import type { Recommendation } from '../../services/spots/rule';
+import { useSavedPlaces } from '../savedSpots/useSavedPlaces';
+
+export function useMapMarkers(eventId: EventId, selectedPlace: Place | null): MapMarker[] {
+  const savedPlaces = useSavedPlaces(eventId);
+  // Rating loads the cloud and skyline tables, which the first paint does not wait for.
+  const hasPainted = useDeferredValue(true, false);
+  return useMemo(() => {
+    const spots = hasPainted ? listRecommendedSpots(eventId) : [];
+    const listBadgedPlaces = (badge: Recommendation) =>
+      spots.filter(({ rating }) => rating.badge === badge).map((spot) => spot.observation.place);
+    return listMarkers({
+      selected: selectedPlace ? [selectedPlace] : [],
+      saved: savedPlaces,
+      best: listBadgedPlaces('best'),
+      great: listBadgedPlaces('great'),
+    });
+  }, [eventId, selectedPlace, savedPlaces, hasPainted]);
+}
