@@ -29,7 +29,7 @@ test('acceptance 8: a sixth place is refused with a message', async ({ page }) =
   const toast = page.getByTestId('toast');
   await expect(toast).toContainText('You can compare up to 5 places');
   await toast.getByRole('button', { name: 'View' }).click();
-  await expect(getPlaceRows(page)).toHaveText(FIVE_TOWNS.map((town) => new RegExp(town)));
+  await expect(getPlaceRows(page)).toHaveText([/Luxor/, /Sfax/, /Tangier/, /Tarifa/, /Cádiz/]);
 });
 
 test('a full comparison refuses before opening the search', async ({ page }) => {

@@ -51,7 +51,7 @@ export function ComparedPlace({ row, onRemove }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { marginRight: -SPACING.sm, paddingBottom: SPACING.sm },
-  summary: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.sm, paddingTop: SPACING.sm },
+  container: { marginRight: -SPACING.sm, paddingBottom: 6 },
+  summary: { flex: 1, paddingLeft: SPACING.sm, paddingTop: SPACING.xs },
   line: { columnGap: SPACING.sm },
 });

@@ -19,6 +19,8 @@ function TableCell({ column, row }: { column: TableColumn; row: ComparisonRow })
   const { t } = useTranslation();
   const styles = useStyles();
   const { value, detail, fraction, isBest } = column.createCell(row);
+  // A figure that is too wide for its cell must break at its space, not between two digits.
+  const wrappableValue = value.replace(/\u00A0/g, ' ');
   const plainColor = value === NO_VALUE ? 'muted' : 'text';
   return (
     <BestFrame
@@ -33,8 +35,9 @@ function TableCell({ column, row }: { column: TableColumn; row: ComparisonRow })
         variant="bodyStrong"
         color={isBest ? 'accent' : plainColor}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.value}
       >
-        {value}
+        {wrappableValue}
       </Text>
       {detail && (
         <Text variant="footnote" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -78,7 +81,7 @@ export function ComparisonTable({ columns, rows, renderRowHeader, testID }: Prop
       {rows.map((row) => (
         <Column key={row.observation.place.key} style={styles.row} testID="compare-row">
           {renderRowHeader(row)}
-          <Row gap="xs" align="stretch">
+          <Row gap="xs" align="flex-start">
             {columns.map((column) => (
               <TableCell key={column.id} column={column} row={row} />
             ))}
@@ -94,6 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
   label: { flex: 1, paddingLeft: SPACING.sm },
   row: { padding: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.line },
   cell: { flex: 1 },
+  value: { marginRight: -SPACING.xs, letterSpacing: -0.3 },
   track: {
     marginVertical: SPACING.xs,
     overflow: 'hidden',

@@ -29,12 +29,14 @@ export function TakeawayCard({ rows }: { rows: ComparisonRow[] }) {
               <Icon icon={Scale} size={28} color="accent" />
             )}
             <Column isFlexible gap="xs">
-              <Text variant="heading">{title}</Text>
+              <Row justify="space-between">
+                <Text variant="heading">{title}</Text>
+                {winner && <Icon icon={ChevronRight} size={18} color="muted" />}
+              </Row>
               <Text variant="caption" color="muted">
                 {reason}
               </Text>
             </Column>
-            {winner && <Icon icon={ChevronRight} size={18} color="muted" />}
           </Row>
         </Card>
       </ThemeContext>

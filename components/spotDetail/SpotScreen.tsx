@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { findLinkedSpot, resolveLinkedPlace } from '../../services/links/linkedPlace';
 import type { SpotLink } from '../../services/links/parseSpotLink';
 import { getObservation } from '../../services/places/observation';
@@ -34,10 +36,17 @@ export function SpotScreen({ link }: { link: SpotLink }) {
       footer={<SelectPlaceButton observation={observation} />}
       testID="spot-screen"
     >
-      <PlaceHero observation={observation} />
+      <View style={styles.hero}>
+        <PlaceHero observation={observation} />
+      </View>
       <SpotActions observation={observation} spot={spot} />
       {spot && <SpotNote spot={spot} />}
       <SpotFacts observation={observation} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the scroll view's edge from cutting the corona.
+  hero: { paddingTop: SPACING.xl },
+});

@@ -45,6 +45,14 @@ function measureMetrics(observation: Observation, outlooks: CloudOutlooks): Metr
   };
 }
 
+function compareByRating(first: ComparisonRow, second: ComparisonRow): number {
+  return (
+    second.rating.score - first.rating.score ||
+    (second.values.durationS ?? 0) - (first.values.durationS ?? 0)
+  );
+}
+
+/** One row per place, the best rated first. */
 export function createComparisonRows(
   eventId: EventId,
   places: readonly Place[],
@@ -64,8 +72,10 @@ export function createComparisonRows(
     return rows.length > 1 && values[metric] === BEST_VALUE_SELECTORS[metric](...knownValues);
   }
 
-  return rows.map((row) => ({
-    ...row,
-    bestMetrics: METRICS.filter((metric) => isBest(row.values, metric)),
-  }));
+  return rows
+    .map((row) => ({
+      ...row,
+      bestMetrics: METRICS.filter((metric) => isBest(row.values, metric)),
+    }))
+    .sort(compareByRating);
 }

@@ -18,13 +18,6 @@ function hasSureTotality({ observation: { circumstances }, rating }: ComparisonR
   return circumstances.sureWindow !== null && rating.exclusion !== 'sunHidden';
 }
 
-function compareByRating(first: ComparisonRow, second: ComparisonRow): number {
-  return (
-    second.rating.score - first.rating.score ||
-    (second.values.durationS ?? 0) - (first.values.durationS ?? 0)
-  );
-}
-
 /** The first contender that is decisively clearer than `leader` and not so beaten by another. */
 function findClearerForecast(leader: ComparisonRow, contenders: ComparisonRow[]) {
   const leaderCloudPct = leader.values.forecastCloudPct;
@@ -42,11 +35,11 @@ function getStrength({ bestMetrics }: ComparisonRow) {
   return isClearest ? 'clearest' : 'balanced';
 }
 
-/** Says which of `rows` to choose and why. */
+/** Says which place to choose and why. `rows` must be in descending order of rating. */
 export function createTakeaway(formatter: Formatter, rows: ComparisonRow[]): Takeaway {
   const { t, formatPlaceName, formatPercent } = formatter;
   const formatName = (row: ComparisonRow) => formatPlaceName(row.observation.place);
-  const contenders = rows.filter(hasSureTotality).sort(compareByRating);
+  const contenders = rows.filter(hasSureTotality);
   const [leader, runnerUp] = contenders;
   if (!leader) {
     return { title: t('compare.none.title'), reason: t('compare.none.reason'), winner: null };
