@@ -1,18 +1,20 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { Place } from '../../database/place';
 import type { ComparisonRow } from '../../services/compare/comparisonRows';
 import { joinDetails } from '../../services/i18n/formatter';
+import { formatSpotWarning } from '../../services/spots/spotSummary';
 import { useFormatter } from '../root/LocaleProvider';
 import { useOpenSpot } from '../spotDetail/useOpenSpot';
-import { Badge } from '../ui/Badge';
+import { QualityDots } from '../spots/QualityDots';
+import { RecommendationBadge } from '../spots/RecommendationBadge';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { BestMark } from './BestFrame';
 
 interface Props {
   row: ComparisonRow;
@@ -21,24 +23,35 @@ interface Props {
 
 /** The name, badge and quality of a compared place. Pressing it opens Spot Detail. */
 export function ComparedPlace({ row, onRemove }: Props) {
-  const { t, formatPlaceName, formatCountry, formatUtcOffset } = useFormatter();
+  const formatter = useFormatter();
+  const { t, formatPlaceName, formatCountry, formatUtcOffset } = formatter;
   const openSpot = useOpenSpot();
-  const { eventId, place, circumstances, utcOffsetMin } = row.observation;
+  const { eventId, place, utcOffsetMin } = row.observation;
   const name = formatPlaceName(place);
+  const warning = formatSpotWarning(formatter, row.observation);
   return (
     <Row align="flex-start" style={styles.container}>
       <Touchable onPress={() => openSpot(eventId, place)} style={styles.summary}>
         <Row isWrapping justify="space-between" style={styles.line}>
           <Text variant="heading">{name}</Text>
-          {circumstances.isAtEdge && (
-            <Badge variant="danger" icon={TriangleAlert} label={t('eclipse.atEdge')} />
-          )}
+          <View>
+            <RecommendationBadge badge={row.rating.badge} />
+          </View>
         </Row>
         <Row isWrapping justify="space-between" style={styles.line}>
           <Text variant="caption" color="muted">
             {joinDetails(formatCountry(place.countryCode), formatUtcOffset(utcOffsetMin))}
           </Text>
+          <Row gap="sm">
+            {row.bestMetrics.includes('quality') && <BestMark />}
+            <QualityDots quality={row.rating.quality} />
+          </Row>
         </Row>
+        {warning !== null && (
+          <Text variant="footnoteStrong" color="danger">
+            {warning}
+          </Text>
+        )}
       </Touchable>
       <IconButton
         icon={X}
@@ -52,6 +65,6 @@ export function ComparedPlace({ row, onRemove }: Props) {
 
 const styles = StyleSheet.create({
   container: { marginRight: -SPACING.sm, paddingBottom: 6 },
-  summary: { flex: 1, paddingLeft: SPACING.sm, paddingTop: SPACING.xs },
+  summary: { flex: 1, gap: 2, paddingLeft: SPACING.sm, paddingTop: SPACING.xs },
   line: { columnGap: SPACING.sm },
 });

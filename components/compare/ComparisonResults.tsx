@@ -8,7 +8,8 @@ import { createComparisonRows } from '../../services/compare/comparisonRows';
 import { useFormatter } from '../root/LocaleProvider';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { useCloudOutlooks } from '../weather/useCloudOutlooks';
+import { ForecastStatusNotice } from '../weather/ForecastStatusNotice';
+import { useWeather } from '../weather/useWeather';
 import { WeatherBasisNote } from '../weather/WeatherBasisNote';
 import { BestMark } from './BestFrame';
 import { createMaximumColumns, createPlanningColumns } from './columns';
@@ -25,8 +26,8 @@ interface Props {
 export function ComparisonResults({ eventId, places, onRemove }: Props) {
   const formatter = useFormatter();
   const { t, formatPlaceName } = formatter;
-  const outlooks = useCloudOutlooks(eventId, places);
-  const rows = createComparisonRows(eventId, places, outlooks);
+  const weather = useWeather(eventId, places);
+  const rows = createComparisonRows(eventId, places, weather.outlooks);
   const planningTable = (
     <ComparisonTable
       columns={createPlanningColumns(formatter, eventId)}
@@ -59,7 +60,8 @@ export function ComparisonResults({ eventId, places, onRemove }: Props) {
         )}
         testID="maximum-table"
       />
-      <WeatherBasisNote eventId={eventId} outlooks={outlooks} />
+      <WeatherBasisNote eventId={eventId} outlooks={weather.outlooks} />
+      <ForecastStatusNotice observation={rows[0]!.observation} weather={weather} />
     </>
   );
 }

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RADII, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import type { ComparisonRow } from '../../services/compare/comparisonRows';
 import { joinDetails, NO_VALUE } from '../../services/i18n/formatter';
+import { FractionBar } from '../spots/FractionBar';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -45,8 +46,8 @@ function TableCell({ column, row }: { column: TableColumn; row: ComparisonRow })
         </Text>
       )}
       {fraction !== undefined && (
-        <View style={styles.track}>
-          <View style={[styles.bar, isBest && styles.bestBar, { width: `${fraction * 100}%` }]} />
+        <View style={[styles.bar, !isBest && styles.dimmedBar]}>
+          <FractionBar fraction={fraction} />
         </View>
       )}
     </BestFrame>
@@ -98,12 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
   row: { padding: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.line },
   cell: { flex: 1 },
   value: { marginRight: -SPACING.xs, letterSpacing: -0.3 },
-  track: {
-    marginVertical: SPACING.xs,
-    overflow: 'hidden',
-    borderRadius: RADII.pill,
-    backgroundColor: colors.line,
-  },
-  bar: { height: 4, borderRadius: RADII.pill, backgroundColor: colors.muted },
-  bestBar: { backgroundColor: colors.accent },
+  bar: { marginVertical: SPACING.xs },
+  dimmedBar: { opacity: 0.55 },
 }));

@@ -8,6 +8,7 @@ import { createTakeaway } from '../../services/compare/takeaway';
 import { EclipseDrawing } from '../eclipse/EclipseDrawing';
 import { useFormatter } from '../root/LocaleProvider';
 import { useOpenSpot } from '../spotDetail/useOpenSpot';
+import { TravelNotices } from '../spots/TravelNotices';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
@@ -40,6 +41,7 @@ export function TakeawayCard({ rows }: { rows: ComparisonRow[] }) {
           </Row>
         </Card>
       </ThemeContext>
+      {winner && <TravelNotices observation={winner} />}
     </>
   );
 }

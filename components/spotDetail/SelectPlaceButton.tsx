@@ -4,21 +4,19 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
 import type { Observation } from '../../services/places/observation';
-import { useEventId, useOptionalSelection } from '../plans/useSelection';
+import { useEventId } from '../plans/useSelection';
 import { useDatabase } from '../root/appContext';
 import { Button } from '../ui/Button';
+import { useIsSelected } from './useIsSelected';
 
 /** Selects the place and its event, then shows them on Home. */
-export function SelectPlaceButton({
-  observation: { eventId, place },
-}: {
-  observation: Observation;
-}) {
+export function SelectPlaceButton({ observation }: { observation: Observation }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { selections, settings } = useDatabase();
+  const { eventId, place } = observation;
   const isCurrentEvent = useEventId() === eventId;
-  const isSelected = useOptionalSelection()?.place.key === place.key && isCurrentEvent;
+  const isSelected = useIsSelected(observation);
 
   function selectPlace(): void {
     selections.put(eventId, place);

@@ -5,22 +5,17 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_COMPARISON_SIZE } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
-import type { SavedSpot } from '../../database/savedSpots';
 import { findComparedPlace } from '../../services/compare/comparison';
 import { createDirectionsUrl } from '../../services/links/directionsUrl';
 import { formatSpotShareText } from '../../services/links/shareText';
 import type { Observation } from '../../services/places/observation';
-import { getSavedSpotId } from '../../services/savedSpots/savedPlace';
 import { useComparison } from '../compare/useComparison';
 import { useFormatter } from '../root/LocaleProvider';
 import { useDeviceActions } from '../root/useDeviceActions';
-import { EditSpotSheet } from '../savedSpots/EditSpotSheet';
-import { SaveSpotSheet } from '../savedSpots/SaveSpotSheet';
 import { Row } from '../ui/Layout';
 import { useShowToast } from '../ui/Toast';
 import { ActionButton } from './ActionButton';
@@ -55,25 +50,22 @@ function CompareAction({ observation: { eventId, place } }: { observation: Obser
 
 interface Props {
   observation: Observation;
-  /** Set when the place is a saved spot. */
-  spot?: SavedSpot;
+  isSaved: boolean;
+  onOpenForm: () => void;
 }
 
-export function SpotActions({ observation, spot }: Props) {
+export function SpotActions({ observation, isSaved, onOpenForm }: Props) {
   const formatter = useFormatter();
   const { t } = formatter;
-  const router = useRouter();
   const { openUrl, shareText } = useDeviceActions();
-  const [isFormOpen, setIsFormOpen] = useState(false);
-  const closeForm = () => setIsFormOpen(false);
   return (
     <Row style={styles.row}>
       <CompareAction observation={observation} />
       <ActionButton
-        icon={spot ? Pencil : Bookmark}
-        label={t(spot ? 'spotDetail.action.edit' : 'spotDetail.action.save')}
-        spokenLabel={t(spot ? 'savedSpots.edit' : 'savedSpots.save')}
-        onPress={() => setIsFormOpen(true)}
+        icon={isSaved ? Pencil : Bookmark}
+        label={t(isSaved ? 'spotDetail.action.edit' : 'spotDetail.action.save')}
+        spokenLabel={t(isSaved ? 'savedSpots.edit' : 'savedSpots.save')}
+        onPress={onOpenForm}
       />
       <ActionButton
         icon={Navigation}
@@ -85,15 +77,6 @@ export function SpotActions({ observation, spot }: Props) {
         label={t('spotDetail.action.share')}
         onPress={() => shareText(formatSpotShareText(formatter, observation))}
       />
-      {isFormOpen && spot && <EditSpotSheet spot={spot} onClose={closeForm} />}
-      {isFormOpen && !spot && (
-        <SaveSpotSheet
-          eventId={observation.eventId}
-          place={observation.place}
-          onClose={closeForm}
-          onSaved={(place) => router.setParams({ saved: getSavedSpotId(place) })}
-        />
-      )}
     </Row>
   );
 }
