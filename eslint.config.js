@@ -5,6 +5,7 @@ const typescript = require('typescript-eslint');
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'ios', 'android', 'test-results']),
   expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     extends: [typescript.configs.recommendedTypeChecked],
