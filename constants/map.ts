@@ -5,7 +5,7 @@ export const WORLD_SIZE_AT_ZOOM_0 = 256;
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 13;
 /** Shows a country-sized area, with both edges of the path. */
-export const REGIONAL_ZOOM = 6.6;
+export const REGIONAL_ZOOM = 7;
 
 /** Where markers overlap, the earlier kind is kept. */
 export const MARKER_KINDS = ['selected', 'saved', 'best', 'great'] as const;
@@ -71,8 +71,10 @@ function createOverlayStyles(
 }
 
 const NIGHT = {
-  sea: '#0B2150',
+  sea: '#0A1D48',
   land: '#272836',
+  /** Lightens the band over the sea, which a gold fill would turn grey. */
+  bandWash: 'rgba(110, 160, 255, 0.1)',
   coast: '#4A5F94',
   river: '#33569F',
   border: '#747893',
@@ -88,14 +90,15 @@ const NIGHT = {
   markers: { selected: '#FFFFFF', saved: '#7FD8A8', best: '#F6C667', great: '#F6C667' },
   markerOutline: '#14172A',
   pin: '#FF8A75',
-  overlays: createOverlayStyles('246, 198, 103', '255, 200, 110', '185, 194, 230', 0.08),
+  overlays: createOverlayStyles('246, 198, 103', '255, 176, 40', '185, 194, 230', 0.09),
 };
 
 export type MapColors = typeof NIGHT;
 
 const DAYLIGHT: MapColors = {
-  sea: '#A3CDF2',
+  sea: '#97C6F0',
   land: '#F8F4E9',
+  bandWash: 'rgba(255, 255, 255, 0.24)',
   coast: '#6E9FCB',
   river: '#7FB2E0',
   border: '#9C9587',
@@ -111,7 +114,7 @@ const DAYLIGHT: MapColors = {
   markers: { selected: '#14172A', saved: '#17663F', best: '#8A5800', great: '#8A5800' },
   markerOutline: '#FFFFFF',
   pin: '#C8321F',
-  overlays: createOverlayStyles('138, 88, 0', '250, 184, 60', '60, 70, 112', 0.15),
+  overlays: createOverlayStyles('138, 88, 0', '250, 184, 60', '60, 70, 112', 0.22),
 };
 
 export const MAP_COLORS: Record<ThemeName, MapColors> = { night: NIGHT, daylight: DAYLIGHT };

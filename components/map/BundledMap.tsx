@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { G } from 'react-native-svg';
 
-import type { Bounds, Point } from '../../database/bundled/mapGeometry';
+import type { Point } from '../../database/bundled/mapGeometry';
 import { findPlaceAt, placeAnnotations } from '../../services/map/annotations';
 import { toScreenPoint, zoomCamera } from '../../services/map/camera';
 import { buildCanvas, OVERSCAN_PT } from '../../services/map/canvas';
@@ -20,28 +21,26 @@ import { useWheelZoom } from './useWheelZoom';
 
 /** The vector map, which needs no network. */
 export function BundledMap({ model }: { model: MapModel }) {
-  const { eventId, size, clearArea, markers, pin } = model;
+  const { eventId, size, layout, markers, pin } = model;
   const formatter = useFormatter();
   const colors = useMapColors();
   const cameraState = useLiveCamera(model.camera, model.onCameraChange);
   const { liveCamera, drawnCamera } = cameraState;
 
-  const { viewport, overlays, scene, backdropViewport, backdropScene } = useMemo(
-    () => buildCanvas(eventId, { ...size, camera: drawnCamera }),
-    [eventId, size, drawnCamera],
-  );
+  const viewport = useMemo(() => ({ ...size, camera: drawnCamera }), [size, drawnCamera]);
+  const canvas = useMemo(() => buildCanvas(eventId, viewport), [eventId, viewport]);
   const annotations = useMemo(
     () =>
       placeAnnotations({
         viewport,
-        clearArea: clearArea.map((side) => side + OVERSCAN_PT) as Bounds,
-        labelledOverlays: overlays,
+        controlBoxes: layout.controlBoxes,
+        labelledOverlays: canvas.overlays,
         markers,
         pin,
         hasPlaceNames: true,
         formatter,
       }),
-    [viewport, clearArea, overlays, markers, pin, formatter],
+    [viewport, layout, canvas, markers, pin, formatter],
   );
 
   const dropPin = (worldPoint: Point) => model.onPinDrop(unproject(worldPoint));
@@ -63,12 +62,14 @@ export function BundledMap({ model }: { model: MapModel }) {
       testID="bundled-map"
     >
       <MapLayerStack liveCamera={liveCamera}>
-        <MapLayer viewport={backdropViewport}>
-          <SceneDrawing scene={backdropScene} />
+        <MapLayer viewport={canvas.backdropViewport}>
+          <SceneDrawing scene={canvas.backdropScene} />
         </MapLayer>
-        <MapLayer viewport={viewport}>
-          <SceneDrawing scene={scene} />
-          <AnnotationDrawing annotations={annotations} />
+        <MapLayer viewport={canvas.viewport}>
+          <SceneDrawing scene={canvas.scene} />
+          <G transform={`translate(${OVERSCAN_PT} ${OVERSCAN_PT})`}>
+            <AnnotationDrawing annotations={annotations} />
+          </G>
         </MapLayer>
       </MapLayerStack>
       <GestureDetector gesture={gesture}>

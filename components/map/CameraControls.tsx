@@ -9,6 +9,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../constants/map';
 import { zoomCamera, type Camera } from '../../services/map/camera';
 import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Layout';
+import { CONTROL_GAP } from './mapLayout';
 
 interface Props {
   camera: Camera;
@@ -21,7 +22,7 @@ interface Props {
 export function CameraControls({ camera, onChange, onShowWholePath, onShowSelectedPlace }: Props) {
   const { t } = useTranslation();
   return (
-    <Column gap="sm" style={styles.controls}>
+    <Column style={styles.controls}>
       <IconButton
         icon={Plus}
         label={t('map.zoomIn')}
@@ -43,5 +44,5 @@ export function CameraControls({ camera, onChange, onShowWholePath, onShowSelect
 }
 
 const styles = StyleSheet.create({
-  controls: { alignSelf: 'flex-end' },
+  controls: { alignSelf: 'flex-end', gap: CONTROL_GAP },
 });

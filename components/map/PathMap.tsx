@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { EventId } from '../../constants/eclipses';
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
-import type { Bounds } from '../../database/bundled/mapGeometry';
+import { SPACING } from '../../constants/theme';
 import type { Place } from '../../database/place';
 import type { ViewSize } from '../../services/map/camera';
 import { getPlaceCamera, getWholePathCamera, revealPoint } from '../../services/map/framing';
@@ -19,17 +18,19 @@ import { CameraControls } from './CameraControls';
 import { HintCard } from './HintCard';
 import { MapFooter } from './MapFooter';
 import { MapHeader } from './MapHeader';
+import {
+  CONTROL_GAP,
+  getMapLayout,
+  MARGIN,
+  MAX_PANEL_FRACTION,
+  MAX_PANEL_WIDTH,
+} from './mapLayout';
 import type { MapModel } from './mapModel';
 import { MapSurface } from './MapSurface';
 import { PinCard } from './PinCard';
 import { useMapMarkers } from './useMapMarkers';
 import { usePin } from './usePin';
 import { useTileStatus } from './useTileStatus';
-
-const MARGIN = SPACING.md;
-const CONTROL_EXTENT = MIN_TOUCH_SIZE + 2 * MARGIN;
-/** The panel never reaches the centre of the view, where "Drop a pin" puts the pin. */
-const MAX_PANEL_FRACTION = 0.5;
 
 interface Props {
   eventId: EventId;
@@ -40,14 +41,9 @@ interface Props {
 export function PathMap({ eventId, initialPin, size }: Props) {
   const insets = useSafeAreaInsets();
   const [panelSize, handlePanelLayout] = useElementSize();
-  const clearArea = useMemo(
-    (): Bounds => [
-      MARGIN,
-      insets.top + CONTROL_EXTENT,
-      size.width - CONTROL_EXTENT,
-      size.height - panelSize.height,
-    ],
-    [insets.top, size, panelSize.height],
+  const layout = useMemo(
+    () => getMapLayout(size, insets.top, panelSize.height),
+    [size, insets.top, panelSize.height],
   );
   const selectedPlace = useStore(useDatabase().selections, (selections) =>
     getSelectedPlace(selections, eventId),
@@ -56,7 +52,9 @@ export function PathMap({ eventId, initialPin, size }: Props) {
   const { pin, readoutPlace, placePin, dragPin } = usePin(initialPin);
   const { tileStatus, markTilesLoaded, toggleTiles } = useTileStatus();
   const getCameraFor = (place: Place | null) =>
-    place ? getPlaceCamera(eventId, place, size) : getWholePathCamera(eventId, size, clearArea);
+    place
+      ? getPlaceCamera(eventId, place, size)
+      : getWholePathCamera(eventId, size, layout.clearArea);
   const [camera, setCamera] = useState(() => getCameraFor(initialPin ?? selectedPlace));
 
   const model = useMemo((): MapModel => {
@@ -68,7 +66,7 @@ export function PathMap({ eventId, initialPin, size }: Props) {
     return {
       eventId,
       size,
-      clearArea,
+      layout,
       camera,
       markers,
       pin,
@@ -77,7 +75,7 @@ export function PathMap({ eventId, initialPin, size }: Props) {
       onPinDrag: dragPin,
       onPinDrop: (coordinates) => showPin(createPointPlace(coordinates)),
     };
-  }, [eventId, size, clearArea, camera, markers, pin, placePin, dragPin]);
+  }, [eventId, size, layout, camera, markers, pin, placePin, dragPin]);
 
   return (
     <>
@@ -114,10 +112,10 @@ export function PathMap({ eventId, initialPin, size }: Props) {
 }
 
 const styles = StyleSheet.create({
-  controls: { flex: 1, paddingHorizontal: MARGIN, gap: SPACING.sm, pointerEvents: 'box-none' },
+  controls: { flex: 1, paddingHorizontal: MARGIN, gap: CONTROL_GAP, pointerEvents: 'box-none' },
   panel: {
     width: '100%',
-    maxWidth: 460,
+    maxWidth: MAX_PANEL_WIDTH,
     paddingHorizontal: MARGIN,
     gap: SPACING.xs,
     pointerEvents: 'box-none',

@@ -1,4 +1,3 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import Equal from 'lucide-react-native/icons/equal';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -59,7 +58,7 @@ export function PinCard({ pin, selection, onChange }: Props) {
     <Row gap="sm" align="stretch">
       {getSavedSpotId(place) === null && (
         <View style={styles.mainAction}>
-          <Button icon={Bookmark} label={t('savedSpots.save')} onPress={() => setIsSaving(true)} />
+          <Button label={t('savedSpots.save')} onPress={() => setIsSaving(true)} />
         </View>
       )}
       <View style={styles.action}>
@@ -93,8 +92,8 @@ export function PinCard({ pin, selection, onChange }: Props) {
           </View>
         </Row>
         <VerdictBadges circumstances={circumstances} />
-        {gain && <GainRow gain={gain} />}
         <StatGrid stats={stats} />
+        {gain && <GainRow gain={gain} />}
       </MapCard>
       {isSaving && (
         <SaveSpotSheet

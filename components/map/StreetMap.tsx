@@ -34,14 +34,14 @@ interface Props {
 
 /** Draws the model on the tile map that the entry point supplied. */
 export function StreetMap({ model, tileMap: TileMapView, onTilesLoaded }: Props) {
-  const { eventId, size, clearArea, camera, pin } = model;
+  const { eventId, size, layout, camera, pin } = model;
   const formatter = useFormatter();
   const themeName = useThemeName();
   const viewport = { ...size, camera };
   const overlays = listOverlaysAtZoom(eventId, camera.zoom);
   const { markers, labels } = placeAnnotations({
     viewport,
-    clearArea,
+    controlBoxes: layout.controlBoxes,
     labelledOverlays: overlays,
     markers: model.markers,
     pin,
@@ -68,7 +68,7 @@ export function StreetMap({ model, tileMap: TileMapView, onTilesLoaded }: Props)
       overlays={overlays}
       symbols={symbols}
       pin={pin}
-      bottomInset={size.height - clearArea[3]}
+      bottomInset={layout.panelHeight}
       onTilesLoaded={onTilesLoaded}
       onCameraChange={model.onCameraChange}
       onPinDrag={model.onPinDrag}

@@ -1,16 +1,15 @@
 import type { EventId } from '../../constants/eclipses';
-import type { Bounds } from '../../database/bundled/mapGeometry';
 import type { Place } from '../../database/place';
 import type { Coordinates } from '../../services/geo/sphere';
 import type { Camera, ViewSize } from '../../services/map/camera';
 import type { MapMarker } from '../../services/map/markers';
+import type { MapLayout } from './mapLayout';
 
 /** What the bundled map and the tile map both draw, and what both report. */
 export interface MapModel {
   eventId: EventId;
   size: ViewSize;
-  /** The part of the view that no control covers. */
-  clearArea: Bounds;
+  layout: MapLayout;
   /** The map moves to a camera that it did not report itself. */
   camera: Camera;
   markers: MapMarker[];

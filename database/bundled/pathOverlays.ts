@@ -12,7 +12,7 @@ export interface PathOverlay {
   /** Below this zoom the line would crowd its neighbours. */
   minZoom: number;
   bounds: Bounds;
-  /** In world units. Every kind but the central line consists of rings. */
+  /** In world units. The band and the duration lines are rings. */
   encodedLines: string;
 }
 

@@ -18,15 +18,17 @@ import { listProminentTowns } from './prominentTowns';
 
 export const TOWN_DOT_RADIUS = 2;
 
+const EDGE_MARGIN_PT = 3;
 const LABEL_PADDING_PT = 2;
 const TOWN_CLEARANCE_PT = 10;
 const MIN_CITY_POPULATION = 300_000;
+const LANDMARK_CITY_COUNT = 8;
 const MARKER_NAME_MIN_ZOOM = 4.5;
 
 export interface AnnotationInput {
   viewport: Viewport;
-  /** The part of the viewport that no control covers. Lines are labelled inside it. */
-  clearArea: Bounds;
+  /** The screen areas that controls cover, which labels avoid. */
+  controlBoxes: Bounds[];
   labelledOverlays: PathOverlay[];
   markers: MapMarker[];
   pin: Coordinates | null;
@@ -52,8 +54,8 @@ function getPinBox([x, y]: Point): Bounds {
 }
 
 export function placeAnnotations(input: AnnotationInput): Annotations {
-  const { viewport, clearArea, labelledOverlays, pin, hasPlaceNames, formatter } = input;
-  const viewBox: Bounds = [0, 0, viewport.width, viewport.height];
+  const { viewport, controlBoxes, labelledOverlays, pin, hasPlaceNames, formatter } = input;
+  const viewBox = padBounds([0, 0, viewport.width, viewport.height], -EDGE_MARGIN_PT);
   const collisions = new CollisionIndex();
   const markers = placeMarkers(input.markers, viewport);
   const annotations: Annotations = { markers, towns: [], labels: [] };
@@ -71,7 +73,8 @@ export function placeAnnotations(input: AnnotationInput): Annotations {
 
   function placeTown(town: Town): void {
     const point = toScreenPoint(viewport, project(town));
-    if (!collisions.isFree(getBoundsAround(point, TOWN_CLEARANCE_PT))) return;
+    const clearance = getBoundsAround(point, TOWN_CLEARANCE_PT);
+    if (!containsBounds(viewBox, clearance) || !collisions.isFree(clearance)) return;
     const kind = town.population >= MIN_CITY_POPULATION ? 'city' : 'town';
     const name = formatter.formatPlaceName(town);
     if (!placeLabel(listLabelsAround(kind, name, point, TOWN_DOT_RADIUS))) return;
@@ -79,20 +82,25 @@ export function placeAnnotations(input: AnnotationInput): Annotations {
     annotations.towns.push({ place: town, point });
   }
 
+  for (const box of controlBoxes) collisions.addBox(box);
   if (pin) collisions.addBox(getPinBox(toScreenPoint(viewport, project(pin))));
   for (const { point } of markers) collisions.addBox(getBoundsAround(point, MARKER_RADIUS));
-  markers
-    .filter(({ kind }) => kind === 'selected' || viewport.camera.zoom >= MARKER_NAME_MIN_ZOOM)
-    .filter(({ kind }) => hasPlaceNames || kind === 'saved')
-    .forEach((marker) => placeLabel(listMarkerLabels(marker, formatter)));
+  const namedMarkers = markers.filter(({ kind }) => hasPlaceNames || kind === 'saved');
+  const towns = hasPlaceNames ? listProminentTowns(viewport) : [];
+  const placeMarkerName = (marker: MapMarker) => placeLabel(listMarkerLabels(marker, formatter));
+
+  namedMarkers.filter(({ kind }) => kind === 'selected').forEach(placeMarkerName);
+  if (viewport.camera.zoom >= MARKER_NAME_MIN_ZOOM) {
+    // The largest cities orient the reader, so their names outrank those of the other markers.
+    towns.slice(0, LANDMARK_CITY_COUNT).forEach(placeTown);
+    namedMarkers.filter(({ kind }) => kind !== 'selected').forEach(placeMarkerName);
+  }
   labelledOverlays
-    .flatMap((overlay) => listOverlayLabels(overlay, viewport, clearArea, formatter))
+    .flatMap((overlay) => listOverlayLabels(overlay, viewport, formatter))
     .reverse()
     .forEach(placeLabel);
-  if (hasPlaceNames) {
-    listCountryLabels(viewport, formatter).forEach(placeLabel);
-    listProminentTowns(viewport).forEach(placeTown);
-  }
+  if (hasPlaceNames) listCountryLabels(viewport, formatter).forEach(placeLabel);
+  towns.forEach(placeTown);
   return annotations;
 }
 

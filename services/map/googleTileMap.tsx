@@ -123,7 +123,7 @@ function GoogleTileMap(props: TileMapProps) {
     >
       {overlays.map((overlay) => (
         <GoogleOverlay
-          key={`${overlay.kind}:${overlay.value}`}
+          key={`${overlay.kind}:${overlay.value}:${overlay.minZoom}`}
           overlay={overlay}
           style={colors.overlays[overlay.kind]}
         />

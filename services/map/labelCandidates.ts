@@ -3,10 +3,10 @@ import { clipPolyline } from 'lineclip';
 
 import { MARKER_RADIUS } from '../../constants/map';
 import { loadBaseMap } from '../../database/bundled/baseMap';
-import type { Bounds, Point } from '../../database/bundled/mapGeometry';
+import type { Point } from '../../database/bundled/mapGeometry';
 import type { PathOverlay } from '../../database/bundled/pathOverlays';
 import type { Formatter } from '../i18n/formatter';
-import { getScale, getWorldBounds, toScreenPoint, toWorldPoint, type Viewport } from './camera';
+import { getScale, getWorldBounds, toScreenPoint, type Viewport } from './camera';
 import {
   createCenteredLabel,
   listLabelsAlong,
@@ -19,7 +19,7 @@ import { getBoundsAround, intersectsBounds } from './planar';
 
 const MAX_NAME_LENGTH = 22;
 /** Off-centre first, so that the values form a column beside the place in the middle. */
-const LINE_FRACTIONS = [0.12, 0.88, 0.3, 0.7, 0.5];
+const LINE_FRACTIONS = [0.12, 0.88, 0.25, 0.75, 0.38, 0.62, 0.5];
 /** A country is named while its inscribed circle has a radius in this range. */
 const COUNTRY_RADIUS_PT = { min: 9, max: 420 };
 const MIN_COUNTRY_RADIUS_PER_LETTER_PT = 1.7;
@@ -57,22 +57,18 @@ function formatOverlayValue({ kind, value }: PathOverlay, formatter: Formatter):
   }
 }
 
-/** One candidate for each stretch of the overlay that crosses `screenArea`. */
+/** One candidate for each stretch of the overlay that crosses the view. */
 export function listOverlayLabels(
   overlay: PathOverlay,
   viewport: Viewport,
-  screenArea: Bounds,
   formatter: Formatter,
 ): MapLabel[][] {
   const text = formatOverlayValue(overlay, formatter);
   if (text === null) return [];
   const isPartial = overlay.kind === 'coverage' || overlay.kind === 'partialLimit';
-  const worldArea: Bounds = [
-    ...toWorldPoint(viewport, [screenArea[0], screenArea[1]]),
-    ...toWorldPoint(viewport, [screenArea[2], screenArea[3]]),
-  ];
+  const viewBounds = getWorldBounds(viewport);
   return getOverlayGeometry(overlay)
-    .outlines.flatMap((line) => clipPolyline(line, worldArea))
+    .outlines.flatMap((line) => clipPolyline(line, viewBounds))
     .map((line) => line.map((point) => toScreenPoint(viewport, point)))
     .map((line) => (line[0]![0] > line.at(-1)![0] ? line.reverse() : line))
     .map((line) =>

@@ -7,21 +7,24 @@ import { createShape, formatFillPath, formatStrokePath, type Shape } from './pat
 
 /** Rivers and lakes are accurate to a few kilometres: closer in, a town could change banks. */
 const INLAND_WATER_MAX_ZOOM = 8.5;
+const RIVER_MIN_ZOOM = 3.5;
+/** In world units. Antarctica continues below the last row of tiles. */
+const LAND_BOTTOM = 3;
 
 /** SVG path data in screen points. */
 export interface Scene extends Record<BaseLayer | 'land', string> {
-  overlays: { kind: OverlayKind; value: number; fillPath: string; strokePath: string }[];
+  overlays: { kind: OverlayKind; fillPath: string; strokePath: string }[];
 }
 
-/** The sea is drawn over this square. The inset keeps land from showing along the world's edge. */
+/** The sea is drawn over this shape. The inset keeps land from showing along the world's edge. */
 function createLandShape(zoom: number): Shape {
   const min = 1 / getScale(zoom);
   const max = 1 - min;
   return createShape([
     [min, min],
     [max, min],
-    [max, max],
-    [min, max],
+    [max, LAND_BOTTOM],
+    [min, LAND_BOTTOM],
   ]);
 }
 
@@ -35,13 +38,15 @@ export function buildScene(viewport: Viewport, overlays: PathOverlay[]): Scene {
     sea: formatFillPath(getShapes('sea'), viewport),
     coast: formatStrokePath(getShapes('coast'), viewport),
     lakes: hasInlandWater ? formatFillPath(getShapes('lakes'), viewport) : '',
-    rivers: hasInlandWater ? formatStrokePath(getShapes('rivers'), viewport) : '',
+    rivers:
+      hasInlandWater && zoom >= RIVER_MIN_ZOOM
+        ? formatStrokePath(getShapes('rivers'), viewport)
+        : '',
     borders: formatStrokePath(getShapes('borders'), viewport),
     overlays: overlays.map((overlay) => {
       const { fillRings, outlines } = getOverlayGeometry(overlay);
       return {
         kind: overlay.kind,
-        value: overlay.value,
         fillPath: formatFillPath(fillRings.map(createShape), viewport),
         strokePath: formatStrokePath(outlines.map(createShape), viewport),
       };

@@ -21,7 +21,7 @@ export function buildThumbnail(
     scene: buildScene(viewport, overlays),
     annotations: placeAnnotations({
       viewport,
-      clearArea: [0, 0, size.width, size.height],
+      controlBoxes: [],
       labelledOverlays: [],
       markers: listMarkers({ selected: [place] }),
       pin: null,

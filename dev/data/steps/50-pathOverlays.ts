@@ -6,7 +6,7 @@ import { encodeLines, type Line, type Point } from '../../../database/bundled/ma
 import { OVERLAY_DECIMALS, type PathOverlay } from '../../../database/bundled/pathOverlays';
 import { localCircumstances, type Observer } from '../../../services/eclipse';
 import { getTrackOffset } from '../../../services/eclipse/pathDistance';
-import { filterSegments, getBounds } from '../../../services/map/planar';
+import { filterSegments, getBounds, interpolatePoint } from '../../../services/map/planar';
 import { unproject } from '../../../services/map/projection';
 import { sampleGrid, traceRegion } from '../map/traceRegion';
 import { writeBundledTable } from '../step';
@@ -23,6 +23,7 @@ const TYPICAL_HALF_WIDTH = 160 * WORLD_UNITS_PER_KM;
 const MIN_LINE_SPACING_PT = { duration: 7, minorDuration: 16 };
 const CENTRAL_LINE_MIN_ZOOM = 3;
 
+const HORIZON_LINE_MIN_ZOOM = 4;
 const COVERAGE_LEVELS = [
   { percent: 20, minZoom: 0 },
   { percent: 40, minZoom: 0 },
@@ -91,6 +92,24 @@ function extractCentralLine(eventId: EventId, leftHalfRings: Line[]): Line[] {
   });
 }
 
+/** Where the horizon limits the coverage the lines run close together, so those parts come later. */
+function createCoverageOverlays(eventId: EventId, rings: Line[], percent: number, minZoom: number) {
+  if (minZoom >= HORIZON_LINE_MIN_ZOOM) return [createOverlay('coverage', rings, percent, minZoom)];
+  const listParts = (isSunUp: boolean) =>
+    rings.flatMap((ring) =>
+      filterSegments(
+        ring,
+        (start, end) =>
+          getTrackOffset(eventId, toObserver(interpolatePoint(start, end, 0.5))).isSunUp ===
+          isSunUp,
+      ),
+    );
+  return [
+    createOverlay('coverage', listParts(true), percent, minZoom),
+    createOverlay('coverage', listParts(false), percent, HORIZON_LINE_MIN_ZOOM),
+  ];
+}
+
 function traceOverlays(eventId: EventId): PathOverlay[] {
   const samples = sampleGrid((point) => getSample(eventId, point));
   const maxDurationS = samples.reduce((max, { durationS }) => Math.max(max, durationS), 0);
@@ -108,9 +127,9 @@ function traceOverlays(eventId: EventId): PathOverlay[] {
       return createOverlay(kind, rings, durationS, minZoom);
     }),
     createOverlay('partialLimit', partialZone),
-    ...COVERAGE_LEVELS.map(({ percent, minZoom }) => {
+    ...COVERAGE_LEVELS.flatMap(({ percent, minZoom }) => {
       const rings = traceWhere((sample) => sample.coveragePct > percent, COVERAGE_TOLERANCE);
-      return createOverlay('coverage', rings, percent, minZoom);
+      return createCoverageOverlays(eventId, rings, percent, minZoom);
     }),
   ];
 }
