@@ -74,8 +74,8 @@ const NIGHT = {
   sea: '#0A1D48',
   land: '#272836',
   /** Lightens the band over the sea, which a gold fill would turn grey. */
-  bandWash: 'rgba(110, 160, 255, 0.1)',
-  coast: '#4A5F94',
+  bandWash: 'rgba(120, 170, 235, 0.09)',
+  coast: '#5A70A6',
   river: '#33569F',
   border: '#747893',
   labels: {
@@ -90,7 +90,7 @@ const NIGHT = {
   markers: { selected: '#FFFFFF', saved: '#7FD8A8', best: '#F6C667', great: '#F6C667' },
   markerOutline: '#14172A',
   pin: '#FF8A75',
-  overlays: createOverlayStyles('246, 198, 103', '255, 176, 40', '185, 194, 230', 0.09),
+  overlays: createOverlayStyles('246, 198, 103', '255, 165, 20', '185, 194, 230', 0.11),
 };
 
 export type MapColors = typeof NIGHT;

@@ -24,6 +24,6 @@ export function buildCanvas(eventId: EventId, { camera, width, height }: Viewpor
     overlays,
     scene: buildScene(viewport, overlays),
     backdropViewport,
-    backdropScene: buildScene(backdropViewport, [getOverlay(eventId, 'band')]),
+    backdropScene: buildScene(backdropViewport, [getOverlay(eventId, 'band')], ['sea']),
   };
 }

@@ -7,6 +7,8 @@ import { containsBounds, getBounds, intersectsBounds, padBounds } from './planar
 
 /** Keeps the cut ends of strokes outside the view. */
 const CLIP_MARGIN_PT = 4;
+const MIN_STEP_PT = 1.5;
+const STEPS_PER_PT = 4;
 
 export interface Shape {
   line: Line;
@@ -15,6 +17,19 @@ export interface Shape {
 
 export function createShape(line: Line): Shape {
   return { line, bounds: getBounds(line) };
+}
+
+const coordinateTexts = new Map<number, string>();
+
+/** Cached, because converting numbers to text dominates a redraw. */
+function formatCoordinate(value: number): string {
+  const step = Math.round(value * STEPS_PER_PT);
+  let text = coordinateTexts.get(step);
+  if (text === undefined) {
+    text = `${step / STEPS_PER_PT} `;
+    coordinateTexts.set(step, text);
+  }
+  return text;
 }
 
 function formatShapes(
@@ -26,16 +41,27 @@ function formatShapes(
   const viewBounds = getWorldBounds(viewport);
   const [left, top] = viewBounds;
   const clipBounds = padBounds(viewBounds, CLIP_MARGIN_PT / scale);
+  const minStep = MIN_STEP_PT / scale;
 
+  /** Both ends of a long segment are kept, because moving one would open a seam between tiles. */
   function formatLine(line: Line): string {
-    const values: number[] = [];
-    for (const point of line) {
-      values.push(
-        Math.round((point[0] - left) * scale * 10) / 10,
-        Math.round((point[1] - top) * scale * 10) / 10,
-      );
+    let pathData = 'M';
+    let lastX = Infinity;
+    let lastY = Infinity;
+    for (let index = 0; index < line.length; index++) {
+      const x = line[index]![0];
+      const y = line[index]![1];
+      const next = line[index + 1];
+      const isRedundant =
+        next !== undefined &&
+        Math.abs(x - lastX) + Math.abs(y - lastY) < minStep &&
+        Math.abs(next[0] - x) + Math.abs(next[1] - y) < 2 * minStep;
+      if (isRedundant) continue;
+      pathData += formatCoordinate((x - left) * scale) + formatCoordinate((y - top) * scale);
+      lastX = x;
+      lastY = y;
     }
-    return `M${values.join(' ')}`;
+    return pathData;
   }
 
   return shapes

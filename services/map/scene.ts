@@ -1,4 +1,5 @@
 import type { OverlayKind } from '../../constants/map';
+import type { Line } from '../../database/bundled/mapGeometry';
 import type { PathOverlay } from '../../database/bundled/pathOverlays';
 import { listVisibleTiles, type BaseLayer } from './baseTiles';
 import { getScale, type Viewport } from './camera';
@@ -28,27 +29,35 @@ function createLandShape(zoom: number): Shape {
   ]);
 }
 
-export function buildScene(viewport: Viewport, overlays: PathOverlay[]): Scene {
-  const { zoom } = viewport.camera;
+function listLayersAtZoom(zoom: number): BaseLayer[] {
+  const layers: BaseLayer[] = ['sea', 'coast', 'borders'];
+  if (zoom > INLAND_WATER_MAX_ZOOM) return layers;
+  return zoom < RIVER_MIN_ZOOM ? [...layers, 'lakes'] : [...layers, 'lakes', 'rivers'];
+}
+
+/** A base layer that is not in `layers` gets empty path data. */
+export function buildScene(
+  viewport: Viewport,
+  overlays: PathOverlay[],
+  layers = listLayersAtZoom(viewport.camera.zoom),
+): Scene {
   const tiles = listVisibleTiles(viewport);
-  const getShapes = (layer: BaseLayer) => tiles.flatMap((tile) => tile[layer]);
-  const hasInlandWater = zoom <= INLAND_WATER_MAX_ZOOM;
+  const getShapes = (layer: BaseLayer) =>
+    layers.includes(layer) ? tiles.flatMap((tile) => tile[layer]) : [];
   return {
-    land: formatFillPath([createLandShape(zoom)], viewport),
+    land: formatFillPath([createLandShape(viewport.camera.zoom)], viewport),
     sea: formatFillPath(getShapes('sea'), viewport),
     coast: formatStrokePath(getShapes('coast'), viewport),
-    lakes: hasInlandWater ? formatFillPath(getShapes('lakes'), viewport) : '',
-    rivers:
-      hasInlandWater && zoom >= RIVER_MIN_ZOOM
-        ? formatStrokePath(getShapes('rivers'), viewport)
-        : '',
+    lakes: formatFillPath(getShapes('lakes'), viewport),
+    rivers: formatStrokePath(getShapes('rivers'), viewport),
     borders: formatStrokePath(getShapes('borders'), viewport),
     overlays: overlays.map((overlay) => {
       const { fillRings, outlines } = getOverlayGeometry(overlay);
+      const toShape = (line: Line) => ({ line, bounds: overlay.bounds });
       return {
         kind: overlay.kind,
-        fillPath: formatFillPath(fillRings.map(createShape), viewport),
-        strokePath: formatStrokePath(outlines.map(createShape), viewport),
+        fillPath: formatFillPath(fillRings.map(toShape), viewport),
+        strokePath: formatStrokePath(outlines.map(toShape), viewport),
       };
     }),
   };
