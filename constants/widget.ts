@@ -1,3 +1,4 @@
+import { APP_SCHEME } from './app';
 import { THEMES } from './theme';
 
 export const WIDGET_SIZES = ['small', 'medium', 'large'] as const;
@@ -7,7 +8,7 @@ export type WidgetSize = (typeof WIDGET_SIZES)[number];
 /** The WidgetKit kind on iOS and the Expo module name on Android. */
 export const WIDGET_NAME = 'CountdownWidget';
 
-export const WIDGET_HOME_URL = 'umbraline:///';
+export const WIDGET_HOME_URL = `${APP_SCHEME}:///`;
 
 /** Half the width of the widget's corona image, in solar radii. */
 export const WIDGET_CORONA_EXTENT = 2.5;
@@ -23,4 +24,4 @@ export const WIDGET_COLORS = {
 };
 
 /** The sky behind a partial eclipse, and behind one that the horizon cuts. */
-export const WIDGET_SKY_COLORS = { day: '#252B5C', dusk: '#5A3340' };
+export const WIDGET_SKY_COLORS = { day: '#20264F', dusk: '#5A3340' };

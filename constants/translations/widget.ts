@@ -2,8 +2,6 @@ import { defineTranslations } from './defineTranslations';
 
 export const widget = defineTranslations({
   en: {
-    title: 'Widget',
-    hint: 'The countdown on your home screen',
     name: 'Eclipse countdown',
     description: 'Counts the days, then follows each phase, without opening the app.',
     size: {
@@ -42,8 +40,6 @@ export const widget = defineTranslations({
     },
   },
   es: {
-    title: 'Widget',
-    hint: 'La cuenta atrás en tu pantalla de inicio',
     name: 'Cuenta atrás del eclipse',
     description: 'Cuenta los días y después sigue cada fase, sin abrir la app.',
     size: {
@@ -79,8 +75,6 @@ export const widget = defineTranslations({
     },
   },
   pt: {
-    title: 'Widget',
-    hint: 'A contagem decrescente no ecrã principal',
     name: 'Contagem para o eclipse',
     description: 'Conta os dias e depois segue cada fase, sem abrir a aplicação.',
     size: {
@@ -119,8 +113,6 @@ export const widget = defineTranslations({
     },
   },
   ro: {
-    title: 'Widget',
-    hint: 'Numărătoarea inversă pe ecranul principal',
     name: 'Până la eclipsă',
     description: 'Numără zilele, apoi urmărește fiecare fază, fără să deschizi aplicația.',
     size: {

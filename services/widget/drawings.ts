@@ -8,9 +8,9 @@ import type { Observation } from '../places/observation';
 import type { WidgetDisk, WidgetDrawing } from './widget';
 
 const SKY_RADIUS = 0.74;
-const PARTIAL_SUN_RADIUS = 0.44;
+const PARTIAL_SUN_RADIUS = 0.5;
 /** The least width of a crescent, in solar radii, so that 99.9% does not look total. */
-const MIN_CRESCENT_WIDTH = 0.05;
+const MIN_CRESCENT_WIDTH = 0.07;
 const MIN_GLYPH_CRESCENT_WIDTH = 0.16;
 const GROUND_RADIUS = 4;
 

@@ -60,7 +60,7 @@ function describeNextEvent(formatter: Formatter, { observation, countdown }: Eve
 /** The content of `state` without a day count or a timer. */
 export function describeState(formatter: Formatter, state: WidgetState): SnapshotContent {
   const { t, formatUtcOffset } = formatter;
-  const { observation, countdown, next } = state;
+  const { observation, countdown, upcomingMilestone, next } = state;
   const content = describeEvent(formatter, observation);
   if (next) {
     return {
@@ -81,7 +81,9 @@ export function describeState(formatter: Formatter, state: WidgetState): Snapsho
         ...describeTargetDate(formatter, observation, countdown.target),
         phaseLabel: t(`eclipse.milestone.${countdown.target.id}`),
         footnoteSuffix: formatSuffix(formatUtcOffset(observation.utcOffsetMin)),
-        nextContactIndex: observation.circumstances.milestones.indexOf(countdown.target),
+        nextContactIndex: observation.circumstances.milestones.findIndex(
+          (milestone) => milestone === upcomingMilestone,
+        ),
       };
   }
 }

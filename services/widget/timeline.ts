@@ -41,8 +41,8 @@ function getObservations(selections: TimelineInput['selections']): Observations 
   return observations as Observations;
 }
 
-function getStateKey({ observation, countdown, next }: WidgetState): string {
-  return JSON.stringify([observation.eventId, countdown, next?.countdown]);
+function getStateKey({ observation, countdown, upcomingMilestone, next }: WidgetState): string {
+  return JSON.stringify([observation.eventId, countdown, upcomingMilestone, next?.countdown]);
 }
 
 /** Divides the time from `firstStartMs` on into consecutive periods of constant state. */

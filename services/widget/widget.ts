@@ -43,7 +43,8 @@ export interface WidgetSummary {
 export interface WidgetSnapshot {
   /** An integer: the iOS library drops an entry with a fractional timestamp. */
   startMs: number;
-  eventId: EventId;
+  /** The key of the summary. It is 'none' before a place is chosen. */
+  eventId: EventId | 'none';
   status: string;
   /** Each suffix is appended to its line in the medium and large sizes. */
   statusSuffix: string;
@@ -61,7 +62,7 @@ export interface WidgetSnapshot {
 }
 
 export interface WidgetTimeline {
-  summaries: Partial<Record<EventId, WidgetSummary>>;
+  summaries: Partial<Record<WidgetSnapshot['eventId'], WidgetSummary>>;
   /** Never empty, and in ascending order of `startMs`. */
   snapshots: WidgetSnapshot[];
 }

@@ -10,6 +10,7 @@ import {
   getFinalDayStartMs,
   getNextEventId,
   type Circumstances,
+  type Milestone,
 } from '../eclipse';
 import type { Countdown } from '../eclipse/countdown';
 import type { Observation } from '../places/observation';
@@ -23,6 +24,8 @@ export interface EventState {
 }
 
 export interface WidgetState extends EventState {
+  /** The next visible milestone. Before the final day the countdown can target a later one. */
+  upcomingMilestone: Milestone | null;
   /** The following event, once this one has passed. */
   next: EventState | null;
 }
@@ -38,6 +41,15 @@ function getWidgetCountdown(circumstances: Circumstances, nowMs: number): Countd
 
 function getEventState(observation: Observation, nowMs: number): EventState {
   return { observation, countdown: getWidgetCountdown(observation.circumstances, nowMs) };
+}
+
+function getUpcomingMilestone({ circumstances }: Observation, nowMs: number): Milestone | null {
+  if (circumstances.status === 'none') return null;
+  const countdown = getWidgetCountdown(
+    circumstances,
+    Math.max(nowMs, getFinalDayStartMs(circumstances)),
+  );
+  return countdown.kind === 'counting' ? countdown.target : null;
 }
 
 function hasFinalDayStarted({ circumstances }: Observation, nowMs: number): boolean {
@@ -58,7 +70,11 @@ export function getWidgetState(
   const state = getEventState(observation, nowMs);
   const nextEventId =
     state.countdown.kind === 'passed' ? getNextEventId(observation.eventId, nowMs) : null;
-  return { ...state, next: nextEventId && getEventState(observations[nextEventId], nowMs) };
+  return {
+    ...state,
+    upcomingMilestone: getUpcomingMilestone(observation, nowMs),
+    next: nextEventId && getEventState(observations[nextEventId], nowMs),
+  };
 }
 
 /** Every time at which `getWidgetState` can change, as ascending integers. */

@@ -135,6 +135,7 @@ export function CountdownLayout(props: LayoutProps, environment: WidgetEnvironme
   const isPoster = isLarge && !hasContacts;
   const wideDrawingSize = isPoster ? 220 : 140;
   const wideDrawingAlignment = isPoster ? 'center' : 'trailing';
+  const drawingInset = isSmall || isPoster ? 0 : 110;
   const header = (
     <ZStack alignment={isSmall ? 'topTrailing' : wideDrawingAlignment}>
       <ZStack modifiers={[padding({ all: isSmall ? 4 : 0 })]}>
@@ -145,19 +146,20 @@ export function CountdownLayout(props: LayoutProps, environment: WidgetEnvironme
         spacing={0}
         modifiers={[
           frame({ maxWidth: Infinity, alignment: 'leading' }),
-          padding({ all: 14, trailing: isSmall || isPoster ? 10 : 120 }),
+          padding({ all: 14, trailing: 10 }),
           accessibilityElement('combine'),
         ]}
       >
         <VStack
           alignment="leading"
           spacing={0}
-          modifiers={[padding({ trailing: isSmall ? 36 : 0 })]}
+          modifiers={[padding({ trailing: isSmall ? 36 : drawingInset })]}
         >
           {renderText(summary.cityName, [
             font({ size: nameSize, weight: 'medium', design: 'serif' }),
             foregroundStyle(colors.text),
-            lineLimit(2),
+            lineLimit(summary.cityName.includes(' ') ? 2 : 1),
+            minimumScaleFactor(0.7),
           ])}
           {renderText(status, getTextStyle(11, colors.accent, 'regular'))}
         </VStack>
@@ -167,7 +169,9 @@ export function CountdownLayout(props: LayoutProps, environment: WidgetEnvironme
           getTextStyle(12, colors.muted, 'regular'),
         )}
         {figure}
-        {renderText(snapshot.message, getTextStyle(16, colors.text, 'semibold', 2))}
+        <VStack modifiers={[padding({ trailing: drawingInset })]}>
+          {renderText(snapshot.message, getTextStyle(16, colors.text, 'semibold', 2))}
+        </VStack>
         {renderText(footnote, getTextStyle(11, colors.muted, 'regular'))}
       </VStack>
     </ZStack>
@@ -188,7 +192,7 @@ export function CountdownLayout(props: LayoutProps, environment: WidgetEnvironme
         <VStack
           alignment="leading"
           spacing={0}
-          modifiers={[frame({ height: 170 }), padding({ horizontal: 6, bottom: 8 })]}
+          modifiers={[frame({ height: 160 }), padding({ horizontal: 6, bottom: 8 })]}
         >
           <VStack
             alignment="leading"
