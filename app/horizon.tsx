@@ -1,15 +1,14 @@
 import { useRouter } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useMemo } from 'react';
 
 import { HorizonInstrument } from '../components/horizon/HorizonInstrument';
+import { HorizonLabelNotice } from '../components/horizon/HorizonLabelNotice';
 import { ObstacleGuide } from '../components/horizon/ObstacleGuide';
 import { useSelection } from '../components/plans/useSelection';
 import { useFormatter } from '../components/root/LocaleProvider';
 import { SafetyGate } from '../components/safety/SafetyGate';
 import { EmptyState } from '../components/ui/EmptyState';
-import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { getHorizonTarget } from '../services/horizon/target';
@@ -33,8 +32,8 @@ export default function HorizonRoute() {
         {target ? (
           <>
             <HorizonInstrument observation={observation} target={target} />
-            <Notice tone="warning" icon={EyeOff} title={t('horizon.caution')} />
-            <ObstacleGuide observation={observation} target={target} />
+            <HorizonLabelNotice observation={observation} />
+            <ObstacleGuide target={target} />
           </>
         ) : (
           <EmptyState

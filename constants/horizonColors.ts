@@ -21,7 +21,7 @@ export const HORIZON_COLORS: Record<ThemeName, HorizonColors> = {
     zenith: '#B7D3F0',
     midSky: '#DDE9F5',
     lowSky: '#FBE0B5',
-    skyline: '#9A9278',
-    sun: '#B36F00',
+    skyline: '#7F8BAE',
+    sun: '#D67F00',
   },
 };

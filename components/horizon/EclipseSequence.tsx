@@ -80,7 +80,7 @@ export const EclipseSequence = memo(function EclipseSequence({
       {listSequenceImages(observation, target, projection).map((image, index) => (
         <SunDisk key={index} {...image} radius={SEQUENCE_RADIUS} />
       ))}
-      <SunDisk {...targetImage} radius={TARGET_RADIUS} isEmphasized />
+      <SunDisk {...targetImage} radius={TARGET_RADIUS} />
       {skyline && <SkylineSilhouette skyline={skyline} projection={projection} />}
     </Svg>
   );

@@ -1,9 +1,11 @@
+import InfinityIcon from 'lucide-react-native/icons/infinity';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { HorizonTarget } from '../../services/horizon/target';
 import type { Observation } from '../../services/places/observation';
 import { useFormatter } from '../root/LocaleProvider';
+import { Badge } from '../ui/Badge';
 import { Card, Divider } from '../ui/Card';
 import { Column } from '../ui/Layout';
 import { StatGrid } from '../ui/StatGrid';
@@ -44,12 +46,24 @@ export function HorizonInstrument({
             headingDeg={compass.aim?.headingDeg}
             isAligned={turn === 'aligned'}
           />
-          <Text variant="footnote" color="muted" isCentered>
-            {t(compass.aim ? 'horizon.legend.live' : 'horizon.legend.static')}
+          <Text variant="captionStrong" color="accent" isCentered>
+            {t('horizon.caution')}
           </Text>
           <Divider />
           <StatGrid stats={stats} />
+          <Text variant="footnote" color="muted">
+            {t(compass.aim ? 'horizon.legend.live' : 'horizon.legend.static')}
+          </Text>
         </Column>
+        {compass.status === 'uncalibrated' && (
+          <Column style={styles.badge}>
+            <Badge
+              variant="filled"
+              icon={InfinityIcon}
+              label={t('horizon.status.uncalibrated.badge')}
+            />
+          </Column>
+        )}
       </Card>
       <CompassNotice compass={compass} />
     </>
@@ -57,5 +71,6 @@ export function HorizonInstrument({
 }
 
 const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: SPACING.xxl, left: SPACING.md, right: SPACING.md },
   ground: { padding: SPACING.lg },
 });

@@ -3,8 +3,6 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import TreePine from 'lucide-react-native/icons/tree-pine';
 
 import { getClearDistanceM, type HorizonTarget } from '../../services/horizon/target';
-import type { Observation } from '../../services/places/observation';
-import { formatHorizonLabel } from '../../services/skyline/horizonLabel';
 import { useFormatter } from '../root/LocaleProvider';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -19,16 +17,8 @@ const EXAMPLE_OBSTACLES = [
   { kind: 'ridge', icon: Mountain, heightM: 200 },
 ] as const;
 
-export function ObstacleGuide({
-  observation,
-  target,
-}: {
-  observation: Observation;
-  target: HorizonTarget;
-}) {
-  const formatter = useFormatter();
-  const { t, formatDirection, formatDistance, formatNumber } = formatter;
-  const horizonLabel = formatHorizonLabel(formatter, observation);
+export function ObstacleGuide({ target }: { target: HorizonTarget }) {
+  const { t, formatDirection, formatDistance, formatNumber } = useFormatter();
 
   function formatLength(lengthM: number): string {
     return lengthM < M_PER_KM
@@ -38,11 +28,6 @@ export function ObstacleGuide({
 
   return (
     <Card title={t('horizon.obstacles.title')}>
-      {horizonLabel !== null && (
-        <Text variant="bodyStrong" testID="horizon-label">
-          {horizonLabel}
-        </Text>
-      )}
       <Text color="muted">
         {t(`horizon.obstacles.${target.kind}`, { direction: formatDirection(target.azimuthDeg) })}
       </Text>

@@ -11,11 +11,12 @@ import { useFormatter } from '../root/LocaleProvider';
 import { useThemeName } from '../ui/theme';
 import { useElementSize } from '../ui/useElementSize';
 import { AltitudeGauge } from './AltitudeGauge';
+import { BearingTape } from './BearingTape';
 import { EclipseSequence } from './EclipseSequence';
 import { LevelLine } from './LevelLine';
 import type { AnimatedAim } from './useCompass';
 
-const HEIGHT = 228;
+const HEIGHT = 224;
 
 function SkyGradient() {
   const gradientId = useId();
@@ -55,6 +56,7 @@ function SkyContent({ observation, target, aim, width }: Props & { width: number
   return (
     <>
       <Animated.View style={[StyleSheet.absoluteFill, panStyle]}>
+        <BearingTape azimuthDeg={azimuthDeg} projection={projection} />
         <EclipseSequence observation={observation} target={target} projection={projection} />
       </Animated.View>
       {aim && <LevelLine aim={aim} projection={projection} />}

@@ -7,40 +7,40 @@ import { getVisibleSunPath } from '../../services/eclipse/crescent';
 import type { SunImage } from '../../services/horizon/skyWindow';
 import { useThemeName } from '../ui/theme';
 
-interface Props extends SunImage {
-  radius: number;
-  /** Adds the Moon's disk and a glow. */
-  isEmphasized?: boolean;
+function Totality() {
+  const glowId = useId();
+  return (
+    <>
+      <Defs>
+        <RadialGradient id={glowId}>
+          <Stop offset={0.38} stopColor={SKY_COLORS.sunCore} />
+          <Stop offset={0.58} stopColor={SKY_COLORS.sunCore} stopOpacity={0.28} />
+          <Stop offset={1} stopColor={SKY_COLORS.sunCore} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle r={2.6} fill={`url(#${glowId})`} />
+      <Circle r={1} fill={SKY_COLORS.moon} />
+    </>
+  );
 }
 
-export function SunDisk({ x, y, geometry, radius, isEmphasized }: Props) {
-  const glowId = useId();
+export function SunDisk({ x, y, geometry, radius }: SunImage & { radius: number }) {
   const { sun } = HORIZON_COLORS[useThemeName()];
-  const glowColor = geometry.isSunCovered ? SKY_COLORS.sunCore : SKY_COLORS.sun;
-  const crescentColor = isEmphasized ? SKY_COLORS.sun : sun;
   return (
     <G transform={`translate(${x} ${y}) scale(${radius})`}>
-      {isEmphasized && (
+      {geometry.isSunCovered ? (
+        <Totality />
+      ) : (
         <>
-          <Defs>
-            <RadialGradient id={glowId}>
-              <Stop offset={0.38} stopColor={glowColor} />
-              <Stop offset={0.58} stopColor={glowColor} stopOpacity={0.28} />
-              <Stop offset={1} stopColor={glowColor} stopOpacity={0} />
-            </RadialGradient>
-          </Defs>
-          <Circle r={2.6} fill={`url(#${glowId})`} opacity={geometry.isSunCovered ? 1 : 0.25} />
-          <Circle r={1} fill={SKY_COLORS.moon} />
+          <Circle r={1} fill={sun} opacity={0.14} />
+          <Path
+            d={getVisibleSunPath(geometry)}
+            fill={sun}
+            stroke={sun}
+            strokeWidth={0.1}
+            strokeLinejoin="round"
+          />
         </>
-      )}
-      {!geometry.isSunCovered && (
-        <Path
-          d={getVisibleSunPath(geometry)}
-          fill={crescentColor}
-          stroke={crescentColor}
-          strokeWidth={0.1}
-          strokeLinejoin="round"
-        />
       )}
     </G>
   );

@@ -37,7 +37,7 @@ function NotificationPreview({ observation, reminder }: Props & { reminder: Plan
           {formatTime(timeMs, observation.utcOffsetMin)}
         </Text>
       </Column>
-      <Row gap="md" accessible style={styles.notification}>
+      <Row gap="md" align="flex-start" accessible style={styles.notification}>
         <Image aria-hidden source={appIcon} style={styles.appIcon} />
         <Column isFlexible>
           <Text variant="bodyStrong">{title}</Text>

@@ -54,6 +54,9 @@ function PhaseRow({ observation, reminders, milestone }: Props & { milestone: Re
       />
       {choice.isEnabled && (
         <Column gap="xs" style={styles.leadTimes}>
+          <Text variant="footnote" color="muted">
+            {t('reminders.howEarly')}
+          </Text>
           <Row isWrapping gap="xs" role="group" aria-label={title}>
             {LEAD_TIMES_MIN.map((leadTimeMin) => (
               <Chip

@@ -12,10 +12,14 @@ export const horizon = defineTranslations({
       aligned: 'This is the direction',
     },
     height: {
-      fists_one: 'The Sun will be about {{amount}} fist above the horizon, at arm’s length.',
-      fists_other: 'The Sun will be about {{amount}} fists above the horizon, at arm’s length.',
-      fingers_one: 'The Sun will be about {{amount}} finger above the horizon, at arm’s length.',
-      fingers_other: 'The Sun will be about {{amount}} fingers above the horizon, at arm’s length.',
+      fists_one:
+        'With your arm stretched out, the Sun will be about {{amount}}\u00A0fist above the horizon.',
+      fists_other:
+        'With your arm stretched out, the Sun will be about {{amount}}\u00A0fists above the horizon.',
+      fingers_one:
+        'With your arm stretched out, the Sun will be about {{amount}}\u00A0finger above the horizon.',
+      fingers_other:
+        'With your arm stretched out, the Sun will be about {{amount}}\u00A0fingers above the horizon.',
       onHorizon: 'The Sun will be on the horizon when you see the most of the eclipse.',
       overhead: 'It does not matter which way you face. Bring something to lie back on.',
     },
@@ -25,9 +29,10 @@ export const horizon = defineTranslations({
       live: 'The level line follows the tilt of your phone. At 0° it marks the true horizon.',
       static: 'North is up. Bearings are from true north.',
     },
-    caution: 'Check the skyline only. Never look or aim at the real Sun.',
+    caution: 'Never look or aim at the real Sun.',
     status: {
       uncalibrated: {
+        badge: 'Calibrate the compass',
         title: 'The compass needs calibrating',
         body: 'Move the phone in a figure of eight, away from cars, railings and magnetic cases.',
       },
@@ -66,7 +71,7 @@ export const horizon = defineTranslations({
       left: 'Gira a la izquierda',
       right: 'Gira a la derecha',
       around: 'Date la vuelta',
-      aligned: 'Esta es la dirección',
+      aligned: 'Justo enfrente',
     },
     height: {
       fists_one:
@@ -87,9 +92,10 @@ export const horizon = defineTranslations({
       live: 'La línea de nivel sigue la inclinación del teléfono. A 0° marca el horizonte real.',
       static: 'El norte está arriba. Los rumbos parten del norte geográfico.',
     },
-    caution: 'Comprueba solo el horizonte. Nunca mires ni apuntes al Sol real.',
+    caution: 'Nunca mires ni apuntes al Sol real.',
     status: {
       uncalibrated: {
+        badge: 'Calibra la brújula',
         title: 'Hay que calibrar la brújula',
         body: 'Mueve el teléfono trazando un ocho, lejos de coches, barandillas y fundas magnéticas.',
       },
@@ -126,8 +132,8 @@ export const horizon = defineTranslations({
     face: 'Vire-se para {{direction}}',
     overhead: 'Quase por cima de si',
     turn: {
-      left: 'Rode para a esquerda',
-      right: 'Rode para a direita',
+      left: 'Rode à esquerda',
+      right: 'Rode à direita',
       around: 'Dê meia-volta',
       aligned: 'É esta a direção',
     },
@@ -149,9 +155,10 @@ export const horizon = defineTranslations({
       live: 'A linha de nível segue a inclinação do telemóvel. A 0° marca o horizonte verdadeiro.',
       static: 'O norte está em cima. Os rumos contam a partir do norte geográfico.',
     },
-    caution: 'Verifique só o horizonte. Nunca olhe nem aponte para o Sol real.',
+    caution: 'Nunca olhe nem aponte para o Sol real.',
     status: {
       uncalibrated: {
+        badge: 'Calibre a bússola',
         title: 'É preciso calibrar a bússola',
         body: 'Mova o telemóvel em forma de oito, longe de carros, gradeamentos e capas magnéticas.',
       },
@@ -211,9 +218,10 @@ export const horizon = defineTranslations({
       live: 'Linia de nivel urmează înclinarea telefonului. La 0° arată orizontul real.',
       static: 'Nordul este sus. Direcțiile sunt față de nordul geografic.',
     },
-    caution: 'Verifică doar orizontul. Nu privi și nu ținti niciodată Soarele real.',
+    caution: 'Nu privi și nu ținti niciodată Soarele real.',
     status: {
       uncalibrated: {
+        badge: 'Calibrează busola',
         title: 'Busola trebuie calibrată',
         body: 'Mișcă telefonul în formă de opt, departe de mașini, balustrade și huse magnetice.',
       },

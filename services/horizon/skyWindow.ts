@@ -8,11 +8,11 @@ import type { HorizonTarget } from './target';
 /** A narrower view would magnify compass noise. */
 const MIN_HALF_SPAN_DEG = 30;
 const GAUGE_MAXIMA_DEG = [15, 30, 45, 60, 75, 90];
-const TOP_MARGIN = 24;
+const TOP_MARGIN = 40;
 
 const SEQUENCE_SAMPLE_COUNT = 30;
-const SEQUENCE_SPACING = 22;
-const TARGET_CLEARANCE = 34;
+const SEQUENCE_SPACING = 20;
+const TARGET_CLEARANCE = 30;
 
 export interface WindowPoint {
   x: number;
