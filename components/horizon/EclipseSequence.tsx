@@ -73,7 +73,7 @@ export const EclipseSequence = memo(function EclipseSequence({
         x1={targetImage.x}
         y1={projection.horizonY}
         x2={targetImage.x}
-        y2={targetImage.y}
+        y2={targetImage.y + TARGET_RADIUS}
         stroke={colors.accent}
         strokeDasharray="2 4"
       />

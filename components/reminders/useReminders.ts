@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { EventId } from '../../constants/eclipses';
+import { REMINDER_PHASES } from '../../constants/reminders';
 import { MS_PER_SECOND } from '../../constants/units';
 import type { ReminderChoices } from '../../database/reminders';
 import type { Circumstances } from '../../services/eclipse';
@@ -30,13 +31,16 @@ export function usePlannedReminders(
   return planReminders(circumstances, choices, nextTriggerMs - MS_PER_SECOND);
 }
 
-/** Returns a function that stores changes and, on first use, asks for the permission. */
+/** Returns a function that stores changes, and asks for the permission when it enables a phase. */
 export function useUpdateReminders(observation: Observation) {
   const database = useDatabase();
   const sync = useReminderSync();
+  const choices = useReminderChoices(observation.eventId);
   return (changes: Partial<ReminderChoices>): void => {
     updateReminderChoices(database, observation, changes);
-    const isEnabling = Object.values(changes).some(({ isEnabled }) => isEnabled);
+    const isEnabling = REMINDER_PHASES.some(
+      (phase) => changes[phase]?.isEnabled && !choices[phase].isEnabled,
+    );
     if (isEnabling && sync.status.getState().permission !== 'granted')
       void sync.requestPermission();
   };

@@ -1,4 +1,19 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getExactAlarmPermissionsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestExactAlarmPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  type NotificationPermissionsStatus,
+} from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 
 import type { PermissionState } from '../device/permission';
@@ -10,7 +25,7 @@ function toPermissionState({
   status,
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PermissionState {
+}: NotificationPermissionsStatus): PermissionState {
   // Android 13+ reports `denied` before the first prompt, so canAskAgain decides. It also reports
   // `denied` with `granted` set when the permission is held but notifications are switched off.
   return !granted && canAskAgain ? 'undetermined' : status;
@@ -19,23 +34,23 @@ function toPermissionState({
 export const expoNotifications: NotificationService = {
   async setChannelName(name) {
     if (Platform.OS !== 'android') return;
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    await setNotificationChannelAsync(CHANNEL_ID, {
       name,
-      importance: Notifications.AndroidImportance.HIGH,
+      importance: AndroidImportance.HIGH,
       enableVibrate: true,
     });
   },
-  getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
+  getPermission: async () => toPermissionState(await getPermissionsAsync()),
   async requestPermission() {
     return toPermissionState(
-      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+      await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
     );
   },
   async hasExactAlarmPermission() {
-    return (await Notifications.getExactAlarmPermissionsAsync()).granted;
+    return (await getExactAlarmPermissionsAsync()).granted;
   },
   async requestExactAlarmPermission() {
-    await Notifications.requestExactAlarmPermissionsAsync();
+    await requestExactAlarmPermissionsAsync();
   },
   subscribeToPermissionChanges(listener) {
     // Neither system has a change event, but its prompts and settings both deactivate the app.
@@ -45,30 +60,30 @@ export const expoNotifications: NotificationService = {
     return () => subscription.remove();
   },
   async listScheduledIds() {
-    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    const requests = await getAllScheduledNotificationsAsync();
     return requests.map(({ identifier }) => identifier);
   },
   async schedule({ id, timeMs, title, body, isTimeCritical }) {
-    await Notifications.scheduleNotificationAsync({
+    await scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
       trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        type: SchedulableTriggerInputTypes.DATE,
         date: timeMs,
         channelId: CHANNEL_ID,
         delivery: isTimeCritical ? 'alarmClock' : 'bestEffort',
       },
     });
   },
-  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  cancel: (id) => cancelScheduledNotificationAsync(id),
   subscribeToTaps(listener) {
     function consumeTap(): void {
-      Notifications.clearLastNotificationResponse();
+      clearLastNotificationResponse();
       listener();
     }
-    const subscription = Notifications.addNotificationResponseReceivedListener(consumeTap);
+    const subscription = addNotificationResponseReceivedListener(consumeTap);
     // The tap that launched the app was emitted before any listener existed.
-    if (Notifications.getLastNotificationResponse()) consumeTap();
+    if (getLastNotificationResponse()) consumeTap();
     return () => subscription.remove();
   },
 };

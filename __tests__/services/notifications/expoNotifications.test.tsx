@@ -22,7 +22,7 @@ beforeEach(() => jest.resetAllMocks());
 
 test('creates a high-importance channel on Android only', async () => {
   await expoNotifications.setChannelName('Avisos del eclipse');
-  const channel = { name: 'Avisos del eclipse', importance: Notifications.AndroidImportance.HIGH };
+  const channel = { name: 'Avisos del eclipse', importance: library.AndroidImportance.HIGH };
   expect(library.setNotificationChannelAsync.mock.calls).toMatchObject(
     Platform.OS === 'android' ? [['eclipse', channel]] : [],
   );
