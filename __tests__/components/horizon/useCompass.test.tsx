@@ -13,6 +13,8 @@ import { openTestDatabase } from '../../support/memoryStore';
 import { createAttitude } from '../../support/poses';
 
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+// Real timers would run the spring animations past the end of the test.
+jest.useFakeTimers();
 
 const TARIFA = { lat: 36.01393, lon: -5.60695 };
 

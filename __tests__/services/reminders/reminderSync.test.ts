@@ -2,11 +2,14 @@ import * as fc from 'fast-check';
 
 import { LANGUAGES } from '../../../constants/languages';
 import { LEAD_TIMES_MIN } from '../../../constants/reminders';
+import type { SavedSpot } from '../../../database/savedSpots';
 import { createFormatter } from '../../../services/i18n/formatter';
 import { getObservation } from '../../../services/places/observation';
 import { updateReminderChoices } from '../../../services/reminders/reminderChoices';
 import { listReminderNotifications } from '../../../services/reminders/reminderNotifications';
 import { createReminderSync } from '../../../services/reminders/reminderSync';
+import { getSavedPlace } from '../../../services/savedSpots/savedPlace';
+import { deleteSpot } from '../../../services/savedSpots/spotActions';
 import { eventIdArbitrary } from '../../support/arbitraries';
 import { createFakeNotifications } from '../../support/fakeNotifications';
 import { openTestDatabase } from '../../support/memoryStore';
@@ -63,6 +66,29 @@ test('keeps the reminders of 2027 while 2026 is viewed from another town', async
   database.selections.put('2026-08-12', findTown('Palma'));
   await sync.reconcile();
   expect(listTitles()).toEqual(['Maximum at 10:47:28']);
+});
+
+test('stops naming a selected spot once it is deleted', async () => {
+  const { sync, system, database } = createFixture();
+  const createdAt = new Date(NOW_MS).toISOString();
+  const spot: SavedSpot = {
+    ...findTown('Tarifa'),
+    id: '00000000-0000-4000-8000-000000000001',
+    name: 'Ridge',
+    note: '',
+    eventId: '2027-08-02',
+    createdAt,
+    updatedAt: createdAt,
+  };
+  const listBodies = () => [...system.scheduled.values()].map(({ body }) => body);
+  database.selections.put('2027-08-02', getSavedPlace(spot));
+  sync.start();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listBodies()).toEqual([expect.stringMatching(/^Ridge/)]);
+
+  deleteSpot(database, spot);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listBodies()).toEqual([expect.stringMatching(/^Near Tarifa/)]);
 });
 
 test('creates the localised channel before the permission prompt', async () => {
