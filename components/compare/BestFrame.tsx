@@ -15,7 +15,7 @@ export function BestMark() {
   );
 }
 
-/** Outlines and ticks a best value, so that colour is not the only signal. */
+/** Tints and ticks a best value, so that colour is not the only signal. */
 export function BestFrame({ isBest, style, children, ...props }: ViewProps & { isBest?: boolean }) {
   const styles = useStyles();
   return (
@@ -32,14 +32,12 @@ export function BestFrame({ isBest, style, children, ...props }: ViewProps & { i
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
-    paddingHorizontal: SPACING.sm - 1,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: 'transparent',
   },
-  bestFrame: { backgroundColor: colors.accentTint, borderColor: colors.accent },
-  corner: { position: 'absolute', top: -6, right: -4 },
+  bestFrame: { backgroundColor: colors.accentTint },
+  corner: { position: 'absolute', top: -5, right: -2 },
   mark: {
     width: MARK_SIZE,
     height: MARK_SIZE,

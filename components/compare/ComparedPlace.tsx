@@ -43,7 +43,11 @@ export function ComparedPlace({ row, onRemove }: Props) {
             {joinDetails(formatCountry(place.countryCode), formatUtcOffset(utcOffsetMin))}
           </Text>
           <Row gap="sm">
-            {row.bestMetrics.includes('quality') && <BestMark />}
+            {row.bestMetrics.includes('quality') && (
+              <View accessible role="img" aria-label={t('compare.best')}>
+                <BestMark />
+              </View>
+            )}
             <QualityDots quality={row.rating.quality} />
           </Row>
         </Row>
@@ -64,7 +68,7 @@ export function ComparedPlace({ row, onRemove }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { marginRight: -SPACING.sm, paddingBottom: 6 },
-  summary: { flex: 1, gap: 2, paddingLeft: SPACING.sm, paddingTop: SPACING.xs },
+  container: { marginRight: -SPACING.sm, paddingBottom: 10 },
+  summary: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.sm, paddingTop: SPACING.xs },
   line: { columnGap: SPACING.sm },
 });

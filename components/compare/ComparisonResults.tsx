@@ -28,6 +28,7 @@ export function ComparisonResults({ eventId, places, onRemove }: Props) {
   const { t, formatPlaceName } = formatter;
   const weather = useWeather(eventId, places);
   const rows = createComparisonRows(eventId, places, weather.outlooks);
+  const forecasts = [...weather.outlooks.values()].filter(({ basis }) => basis === 'forecast');
   const planningTable = (
     <ComparisonTable
       columns={createPlanningColumns(formatter, eventId)}
@@ -60,7 +61,7 @@ export function ComparisonResults({ eventId, places, onRemove }: Props) {
         )}
         testID="maximum-table"
       />
-      <WeatherBasisNote eventId={eventId} outlooks={weather.outlooks} />
+      {forecasts.length > 0 && <WeatherBasisNote eventId={eventId} outlooks={forecasts} />}
       <ForecastStatusNotice observation={rows[0]!.observation} weather={weather} />
     </>
   );

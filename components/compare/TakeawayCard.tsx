@@ -8,7 +8,6 @@ import { createTakeaway } from '../../services/compare/takeaway';
 import { EclipseDrawing } from '../eclipse/EclipseDrawing';
 import { useFormatter } from '../root/LocaleProvider';
 import { useOpenSpot } from '../spotDetail/useOpenSpot';
-import { TravelNotices } from '../spots/TravelNotices';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
@@ -20,29 +19,26 @@ export function TakeawayCard({ rows }: { rows: ComparisonRow[] }) {
   const openSpot = useOpenSpot();
   const openWinner = winner ? () => openSpot(winner.eventId, winner.place) : undefined;
   return (
-    <>
-      <ThemeContext value="night">
-        <Card onPress={openWinner} style={styles.card} testID="takeaway">
-          <Row gap="md">
-            {winner ? (
-              <EclipseDrawing observation={winner} size={52} />
-            ) : (
-              <Icon icon={Scale} size={28} color="accent" />
-            )}
-            <Column isFlexible gap="xs">
-              <Row justify="space-between">
-                <Text variant="heading">{title}</Text>
-                {winner && <Icon icon={ChevronRight} size={18} color="muted" />}
-              </Row>
-              <Text variant="caption" color="muted">
-                {reason}
-              </Text>
-            </Column>
-          </Row>
-        </Card>
-      </ThemeContext>
-      {winner && <TravelNotices observation={winner} />}
-    </>
+    <ThemeContext value="night">
+      <Card onPress={openWinner} style={styles.card} testID="takeaway">
+        <Row gap="md">
+          {winner ? (
+            <EclipseDrawing observation={winner} size={52} />
+          ) : (
+            <Icon icon={Scale} size={28} color="accent" />
+          )}
+          <Column isFlexible gap="xs">
+            <Row justify="space-between">
+              <Text variant="heading">{title}</Text>
+              {winner && <Icon icon={ChevronRight} size={18} color="muted" />}
+            </Row>
+            <Text variant="caption" color="muted">
+              {reason}
+            </Text>
+          </Column>
+        </Row>
+      </Card>
+    </ThemeContext>
   );
 }
 
