@@ -14,7 +14,7 @@ import { SpotFormSheet } from './SpotFormSheet';
 interface Props {
   eventId: EventId;
   place: Place;
-  /** Called after saving too. */
+  /** Also called on saving, before `onSaved`. */
   onClose: () => void;
   onSaved?: (savedPlace: Place) => void;
 }

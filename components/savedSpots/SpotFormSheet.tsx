@@ -78,7 +78,7 @@ export function SpotFormSheet({ title, observation, initialText, onSubmit, onClo
       </Text>
       <TextField
         {...getFieldProps('name', MAX_SPOT_NAME_LENGTH)}
-        selectTextOnFocus
+        selectTextOnFocus={text.name === initialText.name}
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />

@@ -30,7 +30,7 @@ export const compare = defineTranslations({
       longest: 'The longest totality and the best rating overall.',
       clearest: 'Not the longest totality, but usually the clearest sky.',
       balanced: 'The best balance of duration, cloud, horizon and distance from the edge.',
-      onlyTotal: 'The only one of these where you can expect to see totality.',
+      onlyTotal: 'Totality is missed or in doubt at every other place here.',
     },
     level: {
       title: 'Little to choose between {{first}} and {{second}}',
@@ -74,7 +74,7 @@ export const compare = defineTranslations({
       longest: 'La totalidad más larga y la mejor valoración en conjunto.',
       clearest: 'No tiene la totalidad más larga, pero suele tener el cielo más despejado.',
       balanced: 'El mejor equilibrio entre duración, nubes, horizonte y distancia al límite.',
-      onlyTotal: 'Es el único de estos lugares donde puedes esperar ver la totalidad.',
+      onlyTotal: 'En los demás lugares no se ve la totalidad o es dudosa.',
     },
     level: {
       title: '{{first}} casi empata con {{second}}',
@@ -119,7 +119,7 @@ export const compare = defineTranslations({
       longest: 'A totalidade mais longa e a melhor avaliação global.',
       clearest: 'Não tem a totalidade mais longa, mas costuma ter o céu mais limpo.',
       balanced: 'O melhor equilíbrio entre duração, nuvens, horizonte e distância ao limite.',
-      onlyTotal: 'É o único destes locais onde pode esperar ver a totalidade.',
+      onlyTotal: 'Nos outros locais a totalidade não se vê ou é incerta.',
     },
     level: {
       title: '{{first}} e {{second}} quase empatam',
@@ -164,7 +164,7 @@ export const compare = defineTranslations({
       longest: 'Cea mai lungă totalitate și cea mai bună evaluare generală.',
       clearest: 'Nu are cea mai lungă totalitate, dar are de obicei cel mai senin cer.',
       balanced: 'Cel mai bun echilibru între durată, nori, orizont și distanța față de margine.',
-      onlyTotal: 'Singurul dintre aceste locuri unde te poți aștepta să vezi totalitatea.',
+      onlyTotal: 'În celelalte locuri totalitatea nu se vede sau este nesigură.',
     },
     level: {
       title: '{{first}} și {{second}} sunt aproape la egalitate',

@@ -40,7 +40,7 @@ function measureMetrics(observation: Observation, outlooks: CloudOutlooks): Metr
     quality: status === 'total' ? getRating(observation).quality : null,
     durationS: roundKnownValue(durationS),
     altitudeDeg: status === 'none' || sunAltMaxDeg < 0 ? null : Math.round(sunAltMaxDeg),
-    clearSkyPct: cloudPct === null ? null : 100 - cloudPct,
+    clearSkyPct: status === 'none' || cloudPct === null ? null : 100 - cloudPct,
     forecastCloudPct: roundKnownValue(outlooks.get(place.key)?.cloudAtMaxPct ?? null),
   };
 }

@@ -83,6 +83,11 @@ describe('best values', () => {
     expect(listBestNames(rows, 'altitudeDeg')).toEqual([]);
   });
 
+  test('a clear sky with no eclipse in it is not best', () => {
+    const rows = createRows(findTowns('Palma', 'Cairo'), [], '2026-08-12');
+    expect(listBestNames(rows, 'clearSkyPct')).toEqual(['Palma']);
+  });
+
   test('a single place has none', () => {
     expect(createRows(findTowns('Luxor'))[0]?.bestMetrics).toEqual([]);
   });
