@@ -67,7 +67,7 @@ describe('best values', () => {
 
   test('altitudes that both display as 38° tie', () => {
     const rows = createRows(findTowns('Tarifa', 'Tangier'));
-    expect(listBestNames(rows, 'altitudeDeg')).toEqual(['Tarifa', 'Tangier']);
+    expect(listBestNames(rows, 'altitudeDeg')).toEqual(['Tangier', 'Tarifa']);
   });
 
   test('the least forecast cloud is best, and an unknown forecast is not', () => {
