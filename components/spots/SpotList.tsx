@@ -126,7 +126,7 @@ export function SpotList({
       ListHeaderComponent={
         <Row isWrapping justify="space-between" style={styles.caption}>
           <Text variant="footnote" color="muted">
-            {t(`spots.order.${sort}`, { place: formatPlaceName(origin) })}
+            {t('spots.origin', { place: formatPlaceName(origin) })}
           </Text>
           <View style={styles.basis}>
             <WeatherBasisNote eventId={eventId} outlooks={outlooks} />

@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   wrappingRow: { columnGap: SPACING.md, rowGap: SPACING.xs },
   duration: { minWidth: 72, textAlign: 'right' },
-  facts: { marginTop: SPACING.xs, paddingRight: COMPARE_TOGGLE_WIDTH },
+  facts: { marginTop: SPACING.xs, paddingRight: COMPARE_TOGGLE_WIDTH + SPACING.xs },
   fact: { flexShrink: 1 },
-  toggle: { position: 'absolute', right: SPACING.md, bottom: SPACING.xs },
+  toggle: { position: 'absolute', right: SPACING.lg, bottom: SPACING.xs },
 });

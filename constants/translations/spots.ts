@@ -11,13 +11,7 @@ export const spots = defineTranslations({
       distance: 'Distance',
       altitude: 'Sun altitude',
     },
-    order: {
-      quality: 'Highest quality first',
-      duration: 'Longest totality first',
-      weather: 'Clearest sky first',
-      distance: 'Nearest to {{place}} first',
-      altitude: 'Highest Sun first',
-    },
+    origin: 'Distances from {{place}}',
     country: {
       title: 'Country',
       all: 'All countries',
@@ -59,13 +53,7 @@ export const spots = defineTranslations({
       distance: 'Distancia',
       altitude: 'Altura del Sol',
     },
-    order: {
-      quality: 'Primero los de más calidad',
-      duration: 'Primero la totalidad más larga',
-      weather: 'Primero el cielo más despejado',
-      distance: 'Por distancia desde {{place}}',
-      altitude: 'Primero el Sol más alto',
-    },
+    origin: 'Distancias desde {{place}}',
     country: {
       title: 'País',
       all: 'Todos los países',
@@ -107,13 +95,7 @@ export const spots = defineTranslations({
       distance: 'Distância',
       altitude: 'Altura do Sol',
     },
-    order: {
-      quality: 'Primeiro os de maior qualidade',
-      duration: 'Primeiro a totalidade mais longa',
-      weather: 'Primeiro o céu mais limpo',
-      distance: 'Por distância desde {{place}}',
-      altitude: 'Primeiro o Sol mais alto',
-    },
+    origin: 'Distâncias desde {{place}}',
     country: {
       title: 'País',
       all: 'Todos os países',
@@ -155,13 +137,7 @@ export const spots = defineTranslations({
       distance: 'Distanță',
       altitude: 'Înălțimea Soarelui',
     },
-    order: {
-      quality: 'Întâi calitatea cea mai bună',
-      duration: 'Întâi totalitatea cea mai lungă',
-      weather: 'Întâi cerul cel mai senin',
-      distance: 'După distanța față de {{place}}',
-      altitude: 'Întâi Soarele cel mai sus',
-    },
+    origin: 'Distanțe față de {{place}}',
     country: {
       title: 'Țară',
       all: 'Toate țările',
