@@ -1,5 +1,6 @@
 import { getCellId, getTown, loadTownTable, type Town } from '../../database/bundled/towns';
 import type { Place } from '../../database/place';
+import { memoizeByIdentity } from '../cache/memoizeByIdentity';
 import { findNearestTown } from './nearbyTowns';
 
 /** Covers the rounding of a town's coordinates in a shared link. */
@@ -14,6 +15,7 @@ function findTownByKey({ key, lat, lon }: Place): Town | null {
 }
 
 /** The bundled town that `place` is a stored copy of, or whose coordinates it has. */
-export function findTownAt(place: Place): Town | null {
-  return findTownByKey(place) ?? findNearestTown(place, SAME_LOCATION_RADIUS_KM)?.town ?? null;
-}
+export const findTownAt = memoizeByIdentity(
+  (place: Place): Town | null =>
+    findTownByKey(place) ?? findNearestTown(place, SAME_LOCATION_RADIUS_KM)?.town ?? null,
+);
