@@ -57,7 +57,7 @@ test('each sort puts its own winner first', async ({ page }) => {
   const expectedNames = {
     Distance: 'Tarifa',
     'Sun altitude': 'Cabo de Gata',
-    Weather: 'Rota',
+    Weather: 'Cádiz',
     Quality: 'Ceuta',
   };
   for (const [sort, expectedName] of Object.entries(expectedNames)) {

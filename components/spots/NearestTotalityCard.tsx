@@ -34,8 +34,8 @@ function DestinationRow({ destination }: { destination: Destination }) {
       t('travel.otherCountry', { country: formatter.formatCountry(place.countryCode) }),
     destination.isInOtherTimeZone &&
       t('travel.otherTimeZone', { offset: formatter.formatUtcOffset(utcOffsetMin) }),
-    formatSpotWarning(formatter, observation),
   ];
+  const warning = formatSpotWarning(formatter, observation);
   return (
     <Touchable
       onPress={() => openSpot(eventId, place)}
@@ -58,6 +58,11 @@ function DestinationRow({ destination }: { destination: Destination }) {
         <Text variant="caption" color="muted">
           {details.filter(Boolean).join('\n')}
         </Text>
+        {warning !== null && (
+          <Text variant="caption" color="danger">
+            {warning}
+          </Text>
+        )}
       </Column>
       <Icon icon={ChevronRight} size={18} color="muted" />
     </Touchable>

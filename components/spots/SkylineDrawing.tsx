@@ -15,12 +15,12 @@ import { SkylineLabels } from './SkylineLabels';
 const LINE_COLOR = THEMES.night.muted;
 const MARKER_BOX_SIZE = 32;
 /** Leaves a trace of a Sun that is behind the terrain. */
-const GROUND_OPACITY = 0.85;
+const GROUND_OPACITY = 0.7;
 
 function SkyLayer({ chart, width, height }: Size & { chart: SkylineChart }) {
   const gradientId = useId();
   return (
-    <Svg width={width} height={height}>
+    <>
       <Defs>
         <LinearGradient
           id={gradientId}
@@ -48,7 +48,7 @@ function SkyLayer({ chart, width, height }: Size & { chart: SkylineChart }) {
         strokeDasharray="1 5"
         strokeLinecap="round"
       />
-    </Svg>
+    </>
   );
 }
 
@@ -63,21 +63,26 @@ export function SkylineDrawing({
     [observation, width, height],
   );
   const skyline = getSkyline(observation);
+  const groundPath = `${chart.skylinePath}V${height}H0Z`;
+  const groundColor = skyline?.isOverOpenSea ? SKYLINE_COLORS.sea : SKY_COLORS.ground;
   return (
     <ThemeContext value="night">
-      <SkyLayer chart={chart} width={width} height={height} />
-      {chart.markers.map(({ x, y, milestone }) => (
+      <Svg width={width} height={height}>
+        <SkyLayer chart={chart} width={width} height={height} />
+        <Path d={groundPath} fill={groundColor} />
+      </Svg>
+      {chart.markers.map(({ x, y, milestone, isPeak }) => (
         <View key={milestone.id} style={[styles.marker, { left: x, top: y }]}>
-          <MilestoneGlyph observation={observation} milestone={milestone} />
+          {/* A peak at sunrise or sunset is drawn as the eclipsed Sun, not as an icon. */}
+          <MilestoneGlyph
+            observation={observation}
+            milestone={isPeak ? { ...milestone, id: 'max' } : milestone}
+          />
         </View>
       ))}
       <View style={StyleSheet.absoluteFill}>
         <Svg width={width} height={height}>
-          <Path
-            d={`${chart.skylinePath}V${height}H0Z`}
-            fill={skyline?.isOverOpenSea ? SKYLINE_COLORS.sea : SKY_COLORS.moon}
-            fillOpacity={GROUND_OPACITY}
-          />
+          <Path d={groundPath} fill={groundColor} fillOpacity={GROUND_OPACITY} />
           <Path
             d={chart.skylinePath}
             fill="none"

@@ -10,7 +10,7 @@ const FONT_SIZE = 11;
 const LINE_HEIGHT = 14;
 /** SVG text cannot be measured before it is drawn, so its width is estimated. */
 const CHARACTER_WIDTH = 5.8;
-const MARKER_OFFSET = { x: 6, y: 14 };
+const MARKER_OFFSET = { x: 4, above: 14, below: 36 };
 
 interface Props {
   observation: Observation;
@@ -20,7 +20,7 @@ interface Props {
 function MarkerLabel({ observation, width, marker }: Props & { marker: ChartMarker }) {
   const { t, formatTime } = useFormatter();
   const { circumstances, utcOffsetMin } = observation;
-  const { milestone, isPeak, isLabelOnLeft } = marker;
+  const { milestone, isPeak, isLabelOnLeft, isLabelBelow } = marker;
   const isTotality = isPeak && circumstances.status === 'total';
   const name = isTotality ? t('eclipse.totality') : t(`eclipse.milestone.${milestone.id}`);
   const timesMs = isTotality ? [circumstances.c2, circumstances.c3] : [milestone.timeMs];
@@ -30,7 +30,7 @@ function MarkerLabel({ observation, width, marker }: Props & { marker: ChartMark
   const x = isLabelOnLeft
     ? Math.max(marker.x - MARKER_OFFSET.x, minEdgeDistance)
     : Math.min(marker.x + MARKER_OFFSET.x, width - minEdgeDistance);
-  const y = marker.y - MARKER_OFFSET.y;
+  const y = isLabelBelow ? marker.y + MARKER_OFFSET.below : marker.y - MARKER_OFFSET.above;
   return (
     <G textAnchor={isLabelOnLeft ? 'end' : 'start'} fill={isPeak ? COLORS.accent : COLORS.text}>
       <SvgText x={x} y={y - LINE_HEIGHT}>

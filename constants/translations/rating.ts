@@ -59,7 +59,7 @@ export const rating = defineTranslations({
   },
   es: {
     badge: { best: 'Lugar óptimo', great: 'Gran lugar' },
-    quality: 'Calidad de observación: {{quality}} de {{max}}',
+    quality: 'Calidad: {{quality}} de {{max}}',
     title: {
       best: 'Por qué es un lugar óptimo',
       great: 'Por qué es un gran lugar',
@@ -115,7 +115,7 @@ export const rating = defineTranslations({
   },
   pt: {
     badge: { best: 'Local de topo', great: 'Ótimo local' },
-    quality: 'Qualidade de observação: {{quality}} em {{max}}',
+    quality: 'Qualidade: {{quality}} em {{max}}',
     title: {
       best: 'Porque é um local de topo',
       great: 'Porque é um ótimo local',
@@ -171,7 +171,7 @@ export const rating = defineTranslations({
   },
   ro: {
     badge: { best: 'Loc de top', great: 'Loc grozav' },
-    quality: 'Calitatea observării: {{quality}} din {{max}}',
+    quality: 'Calitate: {{quality}} din {{max}}',
     title: {
       best: 'De ce este un loc de top',
       great: 'De ce este un loc grozav',

@@ -21,6 +21,7 @@ export const travel = defineTranslations({
     destination: {
       nearest: 'Nearest totality',
       recommended: 'Nearest recommended spot',
+      alternative: 'Recommended alternative',
       both: 'Nearest totality, and recommended',
     },
     otherCountry: 'Another country: {{country}}',
@@ -56,6 +57,7 @@ export const travel = defineTranslations({
     destination: {
       nearest: 'Totalidad más cercana',
       recommended: 'Lugar recomendado más cercano',
+      alternative: 'Alternativa recomendada',
       both: 'Totalidad más cercana, y recomendada',
     },
     otherCountry: 'Otro país: {{country}}',
@@ -91,6 +93,7 @@ export const travel = defineTranslations({
     destination: {
       nearest: 'Totalidade mais próxima',
       recommended: 'Local recomendado mais próximo',
+      alternative: 'Alternativa recomendada',
       both: 'Totalidade mais próxima, e recomendada',
     },
     otherCountry: 'Outro país: {{country}}',
@@ -126,6 +129,7 @@ export const travel = defineTranslations({
     destination: {
       nearest: 'Cea mai apropiată totalitate',
       recommended: 'Cel mai apropiat loc recomandat',
+      alternative: 'Alternativă recomandată',
       both: 'Cea mai apropiată totalitate, loc recomandat',
     },
     otherCountry: 'Altă țară: {{country}}',

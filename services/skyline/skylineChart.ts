@@ -5,8 +5,8 @@ import type { Observation } from '../places/observation';
 import { getSkyline } from './skyline';
 import { getHalfSpanDeg, getSunPoint, getSunTrack, type SkyPoint } from './sunTrack';
 
-/** Room for a marker's label above the track, and for the compass points below the horizon. */
-const TOP_PADDING = 48;
+/** The height that a label needs above or below its marker. */
+const LABEL_HEIGHT = 48;
 const GROUND_HEIGHT = 30;
 const MIN_TOP_ALTITUDE_DEG = 12;
 const MAX_GRID_LINE_COUNT = 3;
@@ -24,6 +24,7 @@ export interface ChartMarker extends ChartPoint {
   milestone: Milestone;
   isPeak: boolean;
   isLabelOnLeft: boolean;
+  isLabelBelow: boolean;
 }
 
 export interface SkylineChart {
@@ -54,13 +55,32 @@ function listSkylinePoints(observation: Observation, halfSpanDeg: number): SkyPo
     anglesDeg: [0, 0],
     stepDeg: 2 * halfSpanDeg,
   };
-  return anglesDeg.map((altitudeDeg, index) => ({
+  return anglesDeg.map((angleDeg, index) => ({
     offsetDeg: (index - (anglesDeg.length - 1) / 2) * stepDeg,
-    altitudeDeg,
+    // Averaging with the neighbours hides the steps of the stored resolution.
+    altitudeDeg:
+      ((anglesDeg[index - 1] ?? angleDeg) + 2 * angleDeg + (anglesDeg[index + 1] ?? angleDeg)) / 4,
   }));
 }
 
-function listMarkers(observation: Observation, project: Projection): ChartMarker[] {
+/** Moves a contact's label away from the peak's: under the track, or else to the other side. */
+function positionContactLabel(
+  contact: ChartMarker,
+  peak: ChartMarker,
+  horizonY: number,
+): ChartMarker {
+  if (contact.y > peak.y && contact.y + LABEL_HEIGHT < horizonY) {
+    return { ...contact, isLabelBelow: true, isLabelOnLeft: contact.x > peak.x };
+  }
+  const isNearPeak = Math.hypot(contact.x - peak.x, contact.y - peak.y) < MIN_SAME_SIDE_DISTANCE;
+  return isNearPeak ? { ...contact, isLabelOnLeft: !peak.isLabelOnLeft } : contact;
+}
+
+function listMarkers(
+  observation: Observation,
+  project: Projection,
+  horizonY: number,
+): ChartMarker[] {
   const { milestones, visiblePeak, sunAzMaxDeg } = observation.circumstances;
   if (!visiblePeak) return [];
 
@@ -68,18 +88,20 @@ function listMarkers(observation: Observation, project: Projection): ChartMarker
     const point = getSunPoint(observation, milestone.timeMs);
     // In the east the Sun climbs to the right, which leaves the upper left free.
     const isLabelOnLeft = normalizeSignedAngle(sunAzMaxDeg + point.offsetDeg) > 0;
-    return { ...project(point), milestone, isPeak: milestone === visiblePeak, isLabelOnLeft };
+    return {
+      ...project(point),
+      milestone,
+      isPeak: milestone === visiblePeak,
+      isLabelOnLeft,
+      isLabelBelow: false,
+    };
   }
 
   const peak = createMarker(visiblePeak);
   const contacts = milestones
     .filter(({ id, isVisible }) => isVisible && (id === 'c1' || id === 'c4'))
     .map(createMarker)
-    .map((marker) =>
-      Math.hypot(marker.x - peak.x, marker.y - peak.y) < MIN_SAME_SIDE_DISTANCE
-        ? { ...marker, isLabelOnLeft: !peak.isLabelOnLeft }
-        : marker,
-    );
+    .map((contact) => positionContactLabel(contact, peak, horizonY));
   return [...contacts, peak];
 }
 
@@ -97,7 +119,7 @@ export function layOutSkylineChart(
   const horizonY = height - GROUND_HEIGHT;
   const project: Projection = ({ offsetDeg, altitudeDeg }) => ({
     x: (width / 2) * (1 + offsetDeg / halfSpanDeg),
-    y: horizonY - ((horizonY - TOP_PADDING) * altitudeDeg) / topAltitudeDeg,
+    y: horizonY - ((horizonY - LABEL_HEIGHT) * altitudeDeg) / topAltitudeDeg,
   });
 
   const countGridLines = (stepDeg: number) => Math.floor(topAltitudeDeg / stepDeg);
@@ -108,7 +130,7 @@ export function layOutSkylineChart(
     horizonY,
     trackPath: toPathData(track.map(project), width / 2),
     skylinePath: toPathData(skyline.map(project)),
-    markers: listMarkers(observation, project),
+    markers: listMarkers(observation, project, horizonY),
     gridLines: Array.from({ length: countGridLines(gridStepDeg) }, (_, index) => {
       const altitudeDeg = (index + 1) * gridStepDeg;
       return { y: project({ offsetDeg: 0, altitudeDeg }).y, altitudeDeg };

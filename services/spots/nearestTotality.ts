@@ -1,16 +1,20 @@
 import { loadSpotTable } from '../../database/bundled/spots';
-import { COORDINATE_SCALE, getTown, loadTownTable } from '../../database/bundled/towns';
+import { COORDINATE_SCALE, getTown, loadTownTable, type Town } from '../../database/bundled/towns';
 import { memoizeByIdentity } from '../cache/memoizeByIdentity';
 import type { Circumstances } from '../eclipse';
 import { getBearingDeg, getDistanceKm, type Coordinates } from '../geo/sphere';
 import { getObservation, type Observation } from '../places/observation';
 import { listShortlistTowns, rateSpot } from './recommendedSpots';
+import { getTravelNotice } from './travelNotices';
 
 const MIN_NEAR_MISS_OBSCURATION = 0.9;
 
 export interface Destination {
-  /** `both` when the nearest town inside the path is also the nearest recommended spot. */
-  kind: 'nearest' | 'recommended' | 'both';
+  /**
+   * `both`: the nearest town inside the path is also the recommended spot.
+   * `alternative`: a nearer recommended spot was passed over because it has a travel notice.
+   */
+  kind: 'nearest' | 'recommended' | 'alternative' | 'both';
   observation: Observation;
   distanceKm: number;
   bearingDeg: number;
@@ -42,9 +46,8 @@ function findNearestRow(origin: Coordinates, townIndexes: number[]): number | un
 function createDestination(
   kind: Destination['kind'],
   origin: Observation,
-  townIndex: number,
+  town: Town,
 ): Destination {
-  const town = getTown(townIndex);
   const observation = getObservation(origin.eventId, town);
   return {
     kind,
@@ -56,22 +59,27 @@ function createDestination(
   };
 }
 
+function findRecommendedDestination(origin: Observation): Destination | null {
+  const hasBadge = (town: Town) => rateSpot(origin.eventId, town).rating.badge !== null;
+  const nearestFirst = listShortlistTowns(origin.eventId).sort(
+    (first, second) => getDistanceKm(origin.place, first) - getDistanceKm(origin.place, second),
+  );
+  const offered = nearestFirst.find((town) => getTravelNotice(town) === null && hasBadge(town));
+  if (!offered) return null;
+  const kind = offered === nearestFirst.find(hasBadge) ? 'recommended' : 'alternative';
+  return createDestination(kind, origin, offered);
+}
+
 /**
  * The nearest town at least 15 km inside the path whose Sun is above its skyline, then the nearest
- * shortlisted spot with a badge. Loads the town table.
+ * shortlisted spot with a badge and no travel notice. Loads the town table.
  */
 export const findNearestTotality = memoizeByIdentity((origin: Observation): Destination[] => {
   const { eventId, place } = origin;
   const nearestIndex = findNearestRow(place, loadSpotTable().events[eventId].destinations);
   if (nearestIndex === undefined) return [];
-  const recommended = listShortlistTowns(eventId)
-    .map((town) => ({ town, distanceKm: getDistanceKm(place, town) }))
-    .sort((first, second) => first.distanceKm - second.distanceKm)
-    .find(({ town }) => rateSpot(eventId, town).rating.badge !== null)?.town;
-
-  if (recommended?.index === nearestIndex) return [createDestination('both', origin, nearestIndex)];
-  const nearest = createDestination('nearest', origin, nearestIndex);
-  return recommended
-    ? [nearest, createDestination('recommended', origin, recommended.index)]
-    : [nearest];
+  const nearest = createDestination('nearest', origin, getTown(nearestIndex));
+  const recommended = findRecommendedDestination(origin);
+  if (recommended?.observation === nearest.observation) return [{ ...nearest, kind: 'both' }];
+  return recommended ? [nearest, recommended] : [nearest];
 });

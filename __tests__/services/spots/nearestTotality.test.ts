@@ -76,3 +76,10 @@ test.each([
 ])('the nearest totality to %s has %o', (name, expected) => {
   expect(findDestinations(name)[0]).toMatchObject(expected);
 });
+
+test('Bucharest, whose nearest totality is in Libya, is also offered Tunisia', () => {
+  expect(findDestinations('Bucharest')).toMatchObject([
+    { kind: 'nearest', observation: { place: { countryCode: 'LY' } } },
+    { kind: 'alternative', observation: { place: { countryCode: 'TN' } } },
+  ]);
+});

@@ -7,11 +7,11 @@ import { findTown } from '../../support/places';
 const formatter = createFormatter({ language: 'en', timeFormat: '24' });
 
 test.each([
-  ['Luxor', '2027-08-02', 'You give up next to nothing: 6m 21s'],
+  ['Luxor', '2027-08-02', 'You give up next to nothing: 6m\u00A021s'],
   [
     'Tarifa',
     '2027-08-02',
-    'The trade-off is time: 4m 39s of totality, where the longest is 6m 23s',
+    'The trade-off is time: 4m\u00A039s of totality, where the longest is 6m\u00A023s',
   ],
   ['Abha', '2027-08-02', 'too cloudy for a Best Spot'],
   ['Oviedo', '2026-08-12', 'The trade-off is the weather'],
