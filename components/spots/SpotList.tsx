@@ -124,14 +124,12 @@ export function SpotList({
       // Left on, it would follow the top row to its new position after a sort.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        <Row isWrapping justify="space-between" style={styles.caption}>
+        <View style={styles.caption}>
           <Text variant="footnote" color="muted">
             {t('spots.origin', { place: formatPlaceName(origin) })}
           </Text>
-          <View style={styles.basis}>
-            <WeatherBasisNote eventId={eventId} outlooks={outlooks} />
-          </View>
-        </Row>
+          <WeatherBasisNote eventId={eventId} outlooks={outlooks} />
+        </View>
       }
       ListFooterComponent={SaveSpotHint}
       style={styles.list}
@@ -144,7 +142,6 @@ export function SpotList({
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SPACING.lg },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SHORTCUTS_CLEARANCE },
-  caption: { columnGap: SPACING.md, paddingBottom: SPACING.sm },
-  basis: { maxWidth: '100%' },
+  caption: { paddingBottom: SPACING.sm },
   heading: { minHeight: MIN_TOUCH_SIZE, columnGap: SPACING.md, paddingBottom: SPACING.sm },
 });
