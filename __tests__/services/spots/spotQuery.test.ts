@@ -67,7 +67,7 @@ test('the country filter keeps only that country', () => {
 
 test('a country summary has the spot count and the longest totality', () => {
   expect(summarizeCountries(observeTowns('Seville', 'Bucharest', 'Tarifa'))).toEqual([
-    { countryCode: 'ES', spotCount: 2, longestDurationS: expect.closeTo(278.6, 0) },
+    { countryCode: 'ES', spotCount: 2, longestDurationS: expect.closeTo(278.6, 0) as number },
     { countryCode: 'RO', spotCount: 1, longestDurationS: null },
   ]);
 });
