@@ -24,6 +24,9 @@ const CRESCENT_STROKES = [
   })),
   { strokeWidth: 0.03, strokeOpacity: 1 },
 ];
+/** Below this size the halo is invisible and the hairline too thin. */
+const MIN_HALO_SIZE = 64;
+const THUMBNAIL_STROKES = [{ strokeWidth: 0.1, strokeOpacity: 1 }];
 
 function HorizonGlow({ opacity }: { opacity: number }) {
   const gradientId = useId();
@@ -42,7 +45,7 @@ function HorizonGlow({ opacity }: { opacity: number }) {
   );
 }
 
-function Disks({ geometry }: { geometry: SkyGeometry }) {
+function Disks({ geometry, size }: { geometry: SkyGeometry; size: number }) {
   if (geometry.isSunCovered) {
     return (
       <Circle
@@ -55,7 +58,8 @@ function Disks({ geometry }: { geometry: SkyGeometry }) {
   }
   // The Moon is invisible against the sky, as it is in reality, so a crescent never reads as total.
   const path = getVisibleSunPath(geometry);
-  return CRESCENT_STROKES.map((stroke) => (
+  const strokes = size < MIN_HALO_SIZE ? THUMBNAIL_STROKES : CRESCENT_STROKES;
+  return strokes.map((stroke) => (
     <Path
       key={stroke.strokeWidth}
       d={path}
@@ -96,7 +100,7 @@ export function EclipseDrawing({ observation, size }: { observation: Observation
           viewBox={`${-extent} ${-extent} ${2 * extent} ${2 * extent}`}
         >
           {hasHorizon && <HorizonGlow opacity={geometry ? 0.7 : 0.3} />}
-          {geometry && <Disks geometry={geometry} />}
+          {geometry && <Disks geometry={geometry} size={size} />}
           {!geometry && !hasHorizon && <Circle r={1} fill={SKY_COLORS.sun} />}
           {hasHorizon && (
             <Rect
