@@ -7,30 +7,40 @@ import { GLASSES_BANNER_COLORS } from '../../constants/skyScene';
 import { RADII, SPACING } from '../../constants/theme';
 import { getGlassesOffWindow } from '../../services/eclipseDay/glasses';
 import type { LiveState } from '../../services/eclipseDay/liveState';
+import { clamp } from '../../services/math/clamp';
 import { useFormatter } from '../root/LocaleProvider';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { useElementSize } from '../ui/useElementSize';
 import { useSessionState } from './eclipseDayContext';
 import { useTimerText } from './useTimerText';
+
+/** Keeps the longest translation on one line at 130% text size. */
+const TITLE_SIZE_PER_WIDTH = 0.092;
+const MIN_TITLE_SIZE = 26;
+const MAX_TITLE_SIZE = 40;
 
 function Banner({ state, detail }: { state: 'on' | 'off'; detail: string }) {
   const { t } = useTranslation();
   const { fill, content, border } = GLASSES_BANNER_COLORS[state];
   const Glyph = state === 'on' ? Glasses : Eye;
+  const [{ width }, handleLayout] = useElementSize();
+  const fontSize = clamp(Math.floor(width * TITLE_SIZE_PER_WIDTH), MIN_TITLE_SIZE, MAX_TITLE_SIZE);
   return (
     <Column
+      onLayout={handleLayout}
       style={[styles.banner, { backgroundColor: fill, borderColor: border }]}
       testID="glasses-banner"
     >
       <Row gap="md" justify="center">
         <View aria-hidden>
-          <Glyph size={34} color={content} strokeWidth={2.4} />
+          <Glyph size={fontSize} color={content} strokeWidth={2.4} />
         </View>
         <Text
           variant="figureLarge"
           role="alert"
           aria-live="assertive"
-          style={[styles.title, { color: content }]}
+          style={{ color: content, fontSize, lineHeight: fontSize * 1.25 }}
           testID="glasses-state"
         >
           {t(`glasses.${state}`)}
@@ -77,5 +87,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
-  title: { fontSize: 32, lineHeight: 40 },
 });

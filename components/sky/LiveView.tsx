@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Play from 'lucide-react-native/icons/play';
 
 import type { LiveState } from '../../services/eclipseDay/liveState';
+import { ContactTable } from '../eclipse/ContactTable';
 import { useCountdownTarget } from '../eclipse/useCountdown';
 import { HomeCountdown } from '../home/HomeCountdown';
 import { useFormatter } from '../root/LocaleProvider';
@@ -69,7 +70,8 @@ export function LiveView({ live, onOpenPreview, ...viewProps }: Props) {
           label={t(hasPassed ? 'sky.replay' : 'sky.openPreview')}
           onPress={onOpenPreview}
         />
-        {!hasPassed && footer}
+        {(live !== null || !hasPassed) && footer}
+        {hasPassed && <ContactTable observation={observation} />}
       </SkyPanel>
     </>
   );

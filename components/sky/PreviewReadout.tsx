@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { TYPOGRAPHY } from '../../constants/theme';
+import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { MS_PER_SECOND } from '../../constants/units';
 import { getSkyGeometry, type MilestoneId } from '../../services/eclipse';
 import { joinDetails } from '../../services/i18n/formatter';
@@ -34,7 +34,7 @@ function useStage({ observation: { place, circumstances }, playback }: Props) {
 }
 
 /** Each text is limited to one line, so that the scrubber below never moves during a drag. */
-export function PreviewReadout(props: Props) {
+export function PreviewReadout({ isNarrow, ...props }: Props & { isNarrow: boolean }) {
   const { t, formatCoverage, formatDegrees, formatTime } = useFormatter();
   const { eventId, place, utcOffsetMin } = props.observation;
   const timeMs = useStore(props.playback.readout);
@@ -51,8 +51,8 @@ export function PreviewReadout(props: Props) {
   );
   return (
     <Column testID="preview-readout">
-      <Row gap="sm" justify="space-between" align="baseline">
-        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+      <Column style={!isNarrow && styles.titleRow}>
+        <Text variant={isNarrow ? 'heading' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
           {t(milestoneId ? `eclipse.milestone.${milestoneId}` : `skyStages.${stage}.title`)}
         </Text>
         <Text
@@ -63,7 +63,7 @@ export function PreviewReadout(props: Props) {
         >
           {formatTime(timeMs, utcOffsetMin, 'second')}
         </Text>
-      </Row>
+      </Column>
       <Text variant="caption" color="muted" numberOfLines={1}>
         {stage === 'belowHorizon' && milestoneId !== 'sunset' ? t('eclipse.belowHorizon') : details}
       </Text>
@@ -71,12 +71,18 @@ export function PreviewReadout(props: Props) {
   );
 }
 
-export function JumpButtons(props: Props) {
+export function JumpButtons({ isNarrow, ...props }: Props & { isNarrow: boolean }) {
   const { t } = useTranslation();
   const selectedId = useMilestoneId(props);
+  const { status, milestones } = props.observation.circumstances;
+  // Five phases fill a narrow row, leaving no room for a horizon crossing.
+  const targets =
+    isNarrow && status === 'total'
+      ? milestones.filter(({ id }) => id !== 'sunrise' && id !== 'sunset')
+      : milestones;
   return (
     <Row isWrapping gap="xs" role="radiogroup" aria-label={t('sky.preview.jumpTo')}>
-      {props.observation.circumstances.milestones.map(({ id, timeMs }) => (
+      {targets.map(({ id, timeMs }) => (
         <Chip
           key={id}
           isFlexible
@@ -105,6 +111,12 @@ export function PreviewHint(props: Props) {
 }
 
 const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'baseline',
+    gap: SPACING.sm,
+  },
   time: { flexShrink: 0 },
   hint: { minHeight: 2 * TYPOGRAPHY.caption.lineHeight },
 });

@@ -18,6 +18,8 @@ import { usePreviewPlayback } from './usePreviewPlayback';
 import { useSkySamples } from './useSkySamples';
 import type { SkyViewProps } from './viewProps';
 
+const MIN_REGULAR_WIDTH = 360;
+
 interface Props extends SkyViewProps {
   /** Given while the real eclipse is in progress. */
   onOpenLive?: () => void;
@@ -31,6 +33,7 @@ export function PreviewView({ layout, observation, footer, onOpenLive }: Props) 
     getPreviewStartMs(observation.circumstances),
   );
   const text = t('sky.caption.preview', { date: formatEventDate(observation.eventId, 'short') });
+  const isNarrow = layout.width < MIN_REGULAR_WIDTH;
   return (
     <>
       <SceneFrame
@@ -48,7 +51,7 @@ export function PreviewView({ layout, observation, footer, onOpenLive }: Props) 
         }
       >
         <Column gap="sm">
-          <PreviewReadout observation={observation} playback={playback} />
+          <PreviewReadout isNarrow={isNarrow} observation={observation} playback={playback} />
           <Row gap="xs">
             <IconButton
               icon={playback.isPlaying ? Pause : Play}
@@ -57,7 +60,7 @@ export function PreviewView({ layout, observation, footer, onOpenLive }: Props) 
             />
             <Scrubber observation={observation} timeline={samples.timeline} playback={playback} />
           </Row>
-          <JumpButtons observation={observation} playback={playback} />
+          <JumpButtons isNarrow={isNarrow} observation={observation} playback={playback} />
           <PreviewHint observation={observation} playback={playback} />
         </Column>
         <EdgeNotice observation={observation} />

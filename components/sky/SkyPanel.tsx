@@ -22,6 +22,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
   },
-  pinned: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  pinned: { paddingTop: SPACING.md },
   content: { gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xl },
 });

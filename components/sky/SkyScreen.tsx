@@ -28,9 +28,10 @@ export function SkyScreen() {
   const [mode, setMode] = useSkyMode(isInProgress, isFocused && isForeground);
   const [screenSize, handleScreenLayout] = useElementSize();
   const [{ height: headerHeight }, handleHeaderLayout] = useElementSize();
+  const sceneSize = live ? 'compact' : 'regular';
   const layout = useMemo(
-    () => getSceneLayout(screenSize, headerHeight),
-    [screenSize, headerHeight],
+    () => getSceneLayout(screenSize, headerHeight, sceneSize),
+    [screenSize, headerHeight, sceneSize],
   );
   const rehearsal = useMemo(() => planRehearsal(selection.circumstances), [selection]);
   const observation = mode === 'live' && live ? live.observation : selection;

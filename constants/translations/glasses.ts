@@ -4,7 +4,7 @@ export const glasses = defineTranslations({
   en: {
     on: 'Glasses on',
     off: 'Glasses off',
-    offDetail: 'Back on in {{time}}, or as soon as any bright Sun shows.',
+    offDetail: 'Back on in {{time}}, or if any bright Sun shows.',
     reason: {
       beforeTotality: 'Keep them on until the Sun is fully covered.',
       afterTotality: 'Keep them on for the rest of the eclipse.',

@@ -30,7 +30,7 @@ export function createBackupNotification(notifications: NotificationService) {
     await notifications.schedule({
       id: NOTIFICATION_ID,
       timeMs: offWindow.endMs,
-      title: t('glasses.on'),
+      title: t('cues.live.glassesOn'),
       body: t('glasses.reason.afterTotality'),
       isTimeCritical: true,
     });

@@ -75,7 +75,7 @@ export function getSkyFrame(samples: SkySamples, timeMs: number): SkyFrame {
       haze: daylight * (1 - sunsetGlow),
       sun: isSunCovered ? 0 : 1,
       sunGlow: interpolateLinear(obscuration, [0, 0.6, 0.97], [1, 0.5, 0]),
-      sliver: isSunCovered ? 0 : interpolateLinear(crescentWidth, [0.03, 0.12], [1, 0]),
+      sliver: isSunCovered ? 0 : interpolateLinear(crescentWidth, [0.012, 0.05], [1, 0]),
       diamond: interpolateLinear(outsideS, [-0.5, 0, 3, 8, DIAMOND_FADE_S], [0, 0.7, 1, 0.9, 0]),
       corona: interpolateLinear(outsideS, [-2, 0, 15], [1, 0.6, 0]),
       redness: interpolateLinear(sunAltDeg, [0, 10], [1, 0]),

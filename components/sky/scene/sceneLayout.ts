@@ -2,9 +2,9 @@ import { clamp } from '../../../services/math/clamp';
 import type { Size } from '../../ui/useElementSize';
 
 export const GROUND_HEIGHT = 36;
-const SCENE_HEIGHT_FRACTION = 0.58;
+const HEIGHT_FRACTIONS = { regular: 0.57, compact: 0.48 };
 /** Room below the scene for the glasses banner and the countdown. */
-const MIN_PANEL_HEIGHT = 270;
+const MIN_PANEL_HEIGHT = 300;
 const MIN_SKY_HEIGHT = 96;
 const MIN_SUN_RADIUS = 34;
 const MAX_SUN_RADIUS = 120;
@@ -17,11 +17,15 @@ export interface SceneLayout extends Size {
   sunRadius: number;
 }
 
-export function getSceneLayout(screen: Size, headerHeight: number): SceneLayout {
+export function getSceneLayout(
+  screen: Size,
+  headerHeight: number,
+  size: keyof typeof HEIGHT_FRACTIONS,
+): SceneLayout {
   const height = Math.round(
     Math.max(
       headerHeight + MIN_SKY_HEIGHT + GROUND_HEIGHT,
-      Math.min(screen.height * SCENE_HEIGHT_FRACTION, screen.height - MIN_PANEL_HEIGHT),
+      Math.min(screen.height * HEIGHT_FRACTIONS[size], screen.height - MIN_PANEL_HEIGHT),
     ),
   );
   const horizonY = height - GROUND_HEIGHT;
