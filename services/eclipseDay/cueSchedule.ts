@@ -76,6 +76,12 @@ function listMaximumCues({ max, isAtEdge, visiblePeak }: VisibleCircumstances): 
   ];
 }
 
+function listBoundaryCues({ milestones }: VisibleCircumstances): Cue[] {
+  return milestones.flatMap(({ id, timeMs, isVisible }) =>
+    isVisible && id !== 'c2' && id !== 'max' && id !== 'c3' ? [createCue(id, timeMs)] : [],
+  );
+}
+
 /** An edge place gets this cue too, for an observer who removed their glasses unprompted. */
 function createGlassesOnCue(circumstances: TotalCircumstances): Cue {
   const { max, c3, c4 } = circumstances;
@@ -94,15 +100,15 @@ export function listCues(circumstances: Circumstances, isConfirmed: boolean): Cu
     isTotal && offWindow
       ? listTotalityCues(circumstances, offWindow, isConfirmed)
       : listMaximumCues(circumstances);
-  return [
-    ...circumstances.milestones.flatMap(({ id, timeMs, isVisible }) =>
-      isVisible && id !== 'c2' && id !== 'max' && id !== 'c3' ? [createCue(id, timeMs)] : [],
-    ),
-    ...peakCues.filter(
-      ({ timeMs }) => timeMs > circumstances.c1 && isSunUpAt(circumstances, timeMs),
-    ),
+  const mainCues = [
+    ...peakCues.filter(({ timeMs }) => isSunUpAt(circumstances, timeMs)),
     ...(isTotal ? [createGlassesOnCue(circumstances)] : []),
-  ].sort((first, second) => first.timeMs - second.timeMs);
+  ];
+  // A boundary cue is omitted where it would interrupt a main cue.
+  const boundaryCues = listBoundaryCues(circumstances).filter(({ timeMs }) =>
+    mainCues.every((cue) => Math.abs(cue.timeMs - timeMs) >= CUE_SLOT_MS),
+  );
+  return [...mainCues, ...boundaryCues].sort((first, second) => first.timeMs - second.timeMs);
 }
 
 export function getVibrationPattern(id: CueId | 'glassesOff'): VibrationPattern {

@@ -18,7 +18,7 @@ export type Stage =
   | 'atHorizon'
   | 'belowHorizon';
 
-/** Valid from C1 to C4. */
+/** False before C1, and not valid after C4. */
 export function isSunUpAt({ milestones }: VisibleCircumstances, timeMs: number): boolean {
   const latest = milestones.findLast((milestone) => milestone.timeMs <= timeMs);
   return latest !== undefined && latest.isVisible && latest.id !== 'sunset';

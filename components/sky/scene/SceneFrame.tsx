@@ -67,6 +67,8 @@ const styles = StyleSheet.create({
   sky: { overflow: 'hidden', backgroundColor: SKY_COLORS.moon },
   hills: { position: 'absolute', bottom: -1 },
   ground: {
+    // The overlap hides a seam at fractional pixel densities.
+    marginTop: -1,
     minHeight: GROUND_HEIGHT,
     paddingHorizontal: SPACING.lg,
     backgroundColor: THEMES.night.background,
