@@ -1,13 +1,9 @@
 import type { EventId } from '../../constants/eclipses';
 import type { Database } from '../../database';
-import type { PermissionState } from '../../services/device/permission';
 import type { Observer } from '../../services/eclipse';
 import { createEclipseDaySession } from '../../services/eclipseDay/session';
 import type { LocationFix } from '../../services/location/location';
-import type {
-  LocalNotification,
-  NotificationService,
-} from '../../services/notifications/notifications';
+import { createFakeNotifications } from './fakeNotifications';
 import { openTestDatabase } from './memoryStore';
 import { findTown } from './places';
 
@@ -28,22 +24,9 @@ export function createEclipseDayHarness({
 }: Options) {
   let nowMs = startMs;
   const listeners = new Set<() => void>();
-  const scheduled = new Map<string, LocalNotification>();
+  const { notifications, system: notificationState } = createFakeNotifications();
+  const { scheduled } = notificationState;
   const utterances: { text: string; timeMs: number; backupTimeMs: number | undefined }[] = [];
-  const notificationState = {
-    permission: 'granted' as PermissionState,
-    hasExactAlarms: true,
-    isFailing: false,
-  };
-  const notifications: Partial<NotificationService> = {
-    getPermission: () => Promise.resolve(notificationState.permission),
-    hasExactAlarmPermission: () => Promise.resolve(notificationState.hasExactAlarms),
-    schedule: (notification) =>
-      notificationState.isFailing
-        ? Promise.reject(new Error('Simulated scheduling failure'))
-        : Promise.resolve(void scheduled.set(notification.id, notification)),
-    cancel: (id) => Promise.resolve(void scheduled.delete(id)),
-  };
   const vibrate = jest.fn();
 
   database.selections.put(eventId, findTown(town));
@@ -68,7 +51,7 @@ export function createEclipseDayHarness({
           }),
       },
       vibration: { vibrate },
-      notifications: notifications as NotificationService,
+      notifications,
     },
     database,
   );

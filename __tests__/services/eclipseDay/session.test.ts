@@ -50,7 +50,7 @@ describe('before "glasses off"', () => {
     expect(harness.listSpokenTexts()).toEqual([`Tarifa: ${TOTALITY_DUE}`]);
   });
 
-  test.each([{ permission: 'denied' }, { hasExactAlarms: false }, { isFailing: true }])(
+  test.each([{ permission: 'denied' }, { hasExactAlarms: false }, { isSchedulingFailing: true }])(
     'notifications with %j keep the voice from saying it',
     async (changes) => {
       const harness = createEclipseDayHarness({ startMs: START_MS });
@@ -64,9 +64,9 @@ describe('before "glasses off"', () => {
 
   test('a failed notification is retried', async () => {
     const harness = createEclipseDayHarness({ startMs: START_MS });
-    harness.notificationState.isFailing = true;
+    harness.notificationState.isSchedulingFailing = true;
     await harness.sendFix(TARIFA);
-    harness.notificationState.isFailing = false;
+    harness.notificationState.isSchedulingFailing = false;
     await harness.setClock(OFF_MS);
     expect(harness.listSpokenTexts()).toEqual([GLASSES_OFF]);
   });

@@ -1,0 +1,72 @@
+import { Slot } from 'expo-router';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import SkyRoute from '../../app/(tabs)/sky';
+import { EclipseDayProvider } from '../../components/eclipseDay/EclipseDayProvider';
+import { ReminderSyncProvider } from '../../components/reminders/ReminderSyncProvider';
+import { AppProviders } from '../../components/root/AppProviders';
+import { ToastProvider } from '../../components/ui/Toast';
+import { devServices } from '../../dev/standIns';
+import { setDevClock } from '../../dev/standIns/clock';
+import { permissionStore } from '../../dev/standIns/permissions';
+import { MemoryStore, openTestDatabase } from '../support/memoryStore';
+import { findTown } from '../support/places';
+import { getReferenceTown } from '../support/reference';
+
+// The notification stand-in subscribes at import, which would leave a real interval running.
+jest.mock('../../services/clock/systemClock', () => ({
+  createSystemClock: () => ({ getTimeMs: () => 0, subscribe: () => () => undefined }),
+}));
+
+const TARIFA = getReferenceTown('Tarifa');
+
+async function renderSky(timeMs: number): Promise<void> {
+  const store = new MemoryStore();
+  openTestDatabase(store).selections.put('2027-08-02', findTown('Tarifa'));
+  const services = { ...devServices, store };
+  permissionStore.setState({ location: 'granted' });
+  setDevClock(timeMs, 0);
+
+  function Layout() {
+    return (
+      <AppProviders services={services}>
+        <ToastProvider>
+          <ReminderSyncProvider>
+            <EclipseDayProvider>
+              <Slot />
+            </EclipseDayProvider>
+          </ReminderSyncProvider>
+        </ToastProvider>
+      </AppProviders>
+    );
+  }
+
+  await renderRouter({ _layout: Layout, sky: SkyRoute }, { initialUrl: '/sky' });
+  await fireEvent.press(await screen.findByText('I understand'));
+  await fireEvent(screen.getByTestId('sky-content'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 760 } },
+  });
+}
+
+test('Live turns from glasses off to glasses on before C3', async () => {
+  await renderSky(TARIFA.max!);
+  expect(await screen.findByText('Glasses off')).toBeOnTheScreen();
+  await act(() => setDevClock(TARIFA.c3! - 12_000));
+  expect(screen.getByTestId('glasses-state')).toHaveTextContent('Glasses on');
+});
+
+test('a screen reader can step the Preview scrubber', async () => {
+  await renderSky(Date.parse('2027-01-08'));
+  await fireEvent.press(screen.getByText('Preview the eclipse'));
+  await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  expect(screen.getByTestId('preview-time')).toHaveTextContent(/^10:48/);
+});
+
+test('the rehearsal counts down to totality at real speed', async () => {
+  await renderSky(Date.parse('2027-01-08'));
+  await fireEvent.press(screen.getByText('Rehearse'));
+  await act(() => setDevClock(Date.parse('2027-01-08') + 9500));
+  expect(screen.getByTestId('sky-countdown')).toHaveTextContent('Totality would begin in1:00');
+});
