@@ -5,6 +5,8 @@ const ROMANIZED_COUNTRY_CODES = new Set(
 /** Countries where an apostrophe stands for the Cyrillic soft sign, as in "Kazan’". */
 const CYRILLIC_COUNTRY_CODES = new Set(['BY', 'RU', 'UA']);
 const ROMANIAN_COUNTRY_CODES = new Set(['RO', 'MD']);
+/** As in the Algerian "’Aïn Deheb". */
+const LEADING_AYN = /^['‘’](?=\p{Lu})/u;
 const COMMA_BELOW_LETTERS: Record<string, string> = { ş: 'ș', ţ: 'ț', Ş: 'Ș', Ţ: 'Ț' };
 
 export function isRomanized(countryCode: string): boolean {
@@ -22,7 +24,9 @@ function simplifyRomanization(name: string, countryCode: string): string {
 
 /** Spells `name` as road signs and newspapers do for `countryCode`. */
 export function correctSpelling(name: string, countryCode: string): string {
-  const capitalized = name.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
+  const capitalized = name
+    .replace(LEADING_AYN, '')
+    .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
   if (isRomanized(countryCode)) return simplifyRomanization(capitalized, countryCode);
   if (!ROMANIAN_COUNTRY_CODES.has(countryCode)) return capitalized;
   return capitalized.replace(/./g, (letter) => COMMA_BELOW_LETTERS[letter] ?? letter);

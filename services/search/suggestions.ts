@@ -1,19 +1,13 @@
 import type { EventId } from '../../constants/eclipses';
-import { MAX_SUGGESTIONS } from '../../constants/search';
+import { MAX_SUGGESTIONS, WELL_KNOWN_TOWN_KEYS } from '../../constants/search';
 import type { Place } from '../../database/place';
-import { listRecommendedSpots } from '../spots/recommendedSpots';
+import { listShortlistTowns, rateSpot } from '../spots/recommendedSpots';
 
-/** Lists spots with a badge: the best of each country, then each country's second, and so on. */
+/** Lists Best and Great Spots by descending score, the well-known ones first. */
 export function listSuggestedPlaces(eventId: EventId): Place[] {
-  const countsByCountry = new Map<string | null, number>();
-  return listRecommendedSpots(eventId)
-    .filter(({ rating }) => rating.badge !== null)
-    .map(({ observation: { place } }) => {
-      const rankInCountry = countsByCountry.get(place.countryCode) ?? 0;
-      countsByCountry.set(place.countryCode, rankInCountry + 1);
-      return { place, rankInCountry };
-    })
-    .sort((first, second) => first.rankInCountry - second.rankInCountry)
+  const towns = listShortlistTowns(eventId);
+  const wellKnownTowns = towns.filter(({ key }) => WELL_KNOWN_TOWN_KEYS.has(key));
+  return [...new Set([...wellKnownTowns, ...towns])]
     .slice(0, MAX_SUGGESTIONS)
-    .map(({ place }) => place);
+    .filter((town) => rateSpot(eventId, town).rating.badge !== null);
 }

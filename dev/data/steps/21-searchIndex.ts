@@ -2,7 +2,7 @@ import { EVENT_IDS } from '../../../constants/eclipses';
 import { LANGUAGES } from '../../../constants/languages';
 import { COUNTRY_NAMES } from '../../../database/bundled/countries';
 import { encodeRecords, type SearchIndex } from '../../../database/bundled/searchIndex';
-import { getTown, loadTownTable, type Town } from '../../../database/bundled/towns';
+import { loadTownTable, type Town } from '../../../database/bundled/towns';
 import { findNearestTown } from '../../../services/places/nearbyTowns';
 import { getObservation } from '../../../services/places/observation';
 import { readGazetteer, type GazetteerEntry } from '../gazetteer';
@@ -14,10 +14,16 @@ import {
 } from '../searchNames';
 import { writeBundledTable } from '../step';
 import { listAlternateNames } from '../townNames';
+import { listTowns } from '../townRows';
 
-/** A town with totality ranks like one this many times larger. */
-const TOTALITY_WEIGHT = 10;
-const MIN_PARTIAL_WEIGHT = 0.1;
+/** A town's prominence is its population times the first weight whose coverage it reaches. */
+const COVERAGE_WEIGHTS = [
+  { minObscuration: 1, weight: 8 },
+  { minObscuration: 0.95, weight: 4 },
+  { minObscuration: 0.8, weight: 1.5 },
+  { minObscuration: 0.4, weight: 0.7 },
+  { minObscuration: 0, weight: 0.1 },
+];
 /** Viewing sites have no inhabitants, so they rank as towns of this size. */
 const VIEWING_SITE_POPULATION = 20_000;
 /** Towns at least this prominent are also found by their names in further languages. */
@@ -34,11 +40,10 @@ const MAX_LANDMARK_DISTANCE_KM = 400;
 
 /** Grows with how much of the Sun the deeper of the eclipses covers at `town`. */
 function getEclipseWeight(town: Town): number {
-  const weights = EVENT_IDS.map((eventId) => {
-    const { status, visibleObscuration } = getObservation(eventId, town).circumstances;
-    return status === 'total' ? TOTALITY_WEIGHT : MIN_PARTIAL_WEIGHT + visibleObscuration ** 2;
-  });
-  return Math.max(...weights);
+  const obscuration = Math.max(
+    ...EVENT_IDS.map((eventId) => getObservation(eventId, town).circumstances.visibleObscuration),
+  );
+  return COVERAGE_WEIGHTS.find(({ minObscuration }) => obscuration >= minObscuration)!.weight;
 }
 
 function listAliases(entry: GazetteerEntry, prominence: number, allTownNames: Set<string>) {
@@ -100,7 +105,7 @@ function findLandmarks(towns: Town[]): SearchIndex['landmarks'] {
 }
 
 export function runStep(): void {
-  const towns = loadTownTable().ids.map((_, index) => getTown(index));
+  const towns = listTowns();
   const searchIndex: SearchIndex = {
     towns: encodeTowns(towns),
     countries: encodeCountries(),
