@@ -12,7 +12,7 @@ export type CoordinateTextError =
 type AnglePair = [first: WrittenAngle, second: WrittenAngle];
 
 /** A separator, or the position before a sign or next to a hemisphere letter. */
-const BOUNDARY_PATTERN = /[ ,;/&]+|(?=[+\-nsew])|\b(?=\d)/g;
+const BOUNDARY_PATTERN = /[ ,;/&]+|(?=[+\-nsew])|(?<=[nsew])/g;
 
 /** Lists every way to split `text` into two angles. */
 function listAnglePairs(text: string): AnglePair[] {
@@ -58,7 +58,8 @@ export function readCoordinateText(rawText: string): Coordinates | CoordinateTex
   const text = normalizeAngleText(rawText).replace(/([\d°'"] ?[nsew]) - /, '$1 ');
   if (/[\d°'"] - \d/.test(text)) return 'ambiguousDash';
   if (/^[+-]?\d+,\d+$/.test(text)) return 'ambiguousSeparator';
-  if (text.includes('°') && readAngle(text)) return 'incomplete';
+  // "35° 42" and "35 42 N" are one angle, whereas "35 42" is a pair.
+  if (/[°nsew]/.test(text) && readAngle(text)) return 'incomplete';
   const [pair, ...otherPairs] = preferSameNotation(listAnglePairs(text));
   if (!pair) return 'incomplete';
   return otherPairs.length > 0 ? 'ambiguousSeparator' : toCoordinates(pair);

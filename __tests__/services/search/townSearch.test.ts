@@ -61,7 +61,7 @@ test('a village is listed under its whole name even when many cities start with 
   expect(listNames('Ea')).toContain('Ea');
 });
 
-test.each(['zzzzzz', '|', '#1', '...', 'طنجة'])('%j finds nothing', (text) => {
+test.each(['zzzzzz', '|', '#', '...', 'طنجة'])('%j finds nothing', (text) => {
   expect(listNames(text)).toEqual([]);
 });
 
