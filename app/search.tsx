@@ -15,8 +15,9 @@ export default function SearchRoute() {
   const { t, formatEventDate } = useFormatter();
   const params = useLocalSearchParams<{ purpose?: string; event?: string }>();
   const selectedEventId = useEventId();
-  const eventId = EVENT_IDS.find((id) => id === params.event) ?? selectedEventId;
+  const comparedEventId = EVENT_IDS.find((id) => id === params.event) ?? selectedEventId;
   const purpose = params.purpose === 'compare' ? 'compare' : 'select';
+  const eventId = purpose === 'compare' ? comparedEventId : selectedEventId;
   const { selections } = useDatabase();
   const { addPlace } = useComparison(eventId);
   const goBack = useGoBack();

@@ -16,7 +16,6 @@ export function SafetyStep({ onContinue }: { onContinue: () => void }) {
     <Screen
       header={<StepHeader stepNumber={2} />}
       backdrop={<TwilightBackdrop />}
-      footer={<Button label={t('onboarding.safety.confirm')} onPress={onContinue} />}
       testID="onboarding-safety-screen"
     >
       <Column gap="xs">
@@ -29,6 +28,8 @@ export function SafetyStep({ onContinue }: { onContinue: () => void }) {
         <GlassesTimeline />
         <SafetySummary />
       </Column>
+      {/* Not in the footer: on a small screen, it must not be reachable before the rules. */}
+      <Button label={t('onboarding.safety.confirm')} onPress={onContinue} />
     </Screen>
   );
 }

@@ -10,8 +10,9 @@ import { Column } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { ThemeContext } from '../ui/theme';
+import { TwilightBackdrop } from '../ui/TwilightBackdrop';
 import { useElementSize } from '../ui/useElementSize';
-import { StarryBackdrop } from './StarryBackdrop';
+import { Stars } from './Stars';
 import { TotalityAnimation } from './TotalityAnimation';
 
 /** The Sun's radius as a fraction of the shorter side of the space above the title. */
@@ -31,8 +32,9 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
   );
   return (
     <ThemeContext value="night">
-      <Screen backdrop={<StarryBackdrop />} footer={footer} testID="onboarding-screen">
+      <Screen backdrop={<TwilightBackdrop />} footer={footer} testID="onboarding-screen">
         <View aria-hidden onLayout={handleSkyLayout} style={styles.sky}>
+          <Stars />
           {sunRadius > 0 && <TotalityAnimation sunRadius={sunRadius} />}
         </View>
         <Column gap="xs" style={styles.identity}>

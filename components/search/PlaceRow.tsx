@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { Place } from '../../database/place';
@@ -46,10 +46,17 @@ export const PlaceRow = memo(function PlaceRow({ observation, locality, onPick }
   const name = formatPlaceName(place);
   const detail = joinDetails(formatCountry(place.countryCode), locality);
   const edgeWarning = circumstances.isAtEdge && t('eclipse.atEdge');
+
+  function handlePress(): void {
+    // The keyboard would cover a toast that refuses the place.
+    Keyboard.dismiss();
+    onPick(place);
+  }
+
   return (
     <Touchable
       aria-label={joinDetails(name, detail, formatVerdict(circumstances), edgeWarning)}
-      onPress={() => onPick(place)}
+      onPress={handlePress}
       style={styles.row}
       testID="place-row"
     >

@@ -2,7 +2,7 @@ import { defineTranslations } from './defineTranslations';
 
 export const search = defineTranslations({
   en: {
-    title: { select: 'Choose a place', compare: 'Add to comparison' },
+    title: { select: 'Choose a place', compare: 'Compare with…' },
     subtitle: 'Eclipse of {{date}}',
     field: 'Search for a place',
     placeholder: 'Town or coordinates',
@@ -45,10 +45,10 @@ export const search = defineTranslations({
     },
   },
   es: {
-    title: { select: 'Elige un lugar', compare: 'Añadir a la comparación' },
+    title: { select: 'Elige un lugar', compare: 'Comparar con…' },
     subtitle: 'Eclipse del {{date}}',
     field: 'Buscar un lugar',
-    placeholder: 'Localidad o coordenadas',
+    placeholder: 'Ciudad o coordenadas',
     clear: 'Borrar la búsqueda',
     section: {
       saved: 'Tus lugares guardados',
@@ -88,10 +88,10 @@ export const search = defineTranslations({
     },
   },
   pt: {
-    title: { select: 'Escolha um local', compare: 'Adicionar à comparação' },
+    title: { select: 'Escolha um local', compare: 'Comparar com…' },
     subtitle: 'Eclipse de {{date}}',
     field: 'Pesquisar um local',
-    placeholder: 'Localidade ou coordenadas',
+    placeholder: 'Local ou coordenadas',
     clear: 'Limpar a pesquisa',
     section: {
       saved: 'Os seus locais guardados',
@@ -131,14 +131,14 @@ export const search = defineTranslations({
     },
   },
   ro: {
-    title: { select: 'Alege un loc', compare: 'Adaugă la comparație' },
+    title: { select: 'Alege un loc', compare: 'Compară cu…' },
     subtitle: 'Eclipsa din {{date}}',
     field: 'Caută un loc',
-    placeholder: 'Localitate sau coordonate',
+    placeholder: 'Oraș sau coordonate',
     clear: 'Șterge căutarea',
     section: {
       saved: 'Locurile tale salvate',
-      suggested: 'Locuri bune de unde s-o vezi',
+      suggested: 'Locuri bune de observare',
       towns: 'Localități',
       similar: 'Poate căutai',
       coordinates: 'La aceste coordonate',

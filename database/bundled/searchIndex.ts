@@ -45,10 +45,18 @@ export function getNameOffset(records: string, offset: number): number {
   return records.lastIndexOf(NAME_BOUNDARY, offset) + NAME_HEADER_LENGTH;
 }
 
+function readLanguageMask(records: string, offset: number): number {
+  return records.charCodeAt(records.lastIndexOf(NAME_BOUNDARY, offset) + 1) - EMPTY_MASK_CODE;
+}
+
 /** True when `language` displays the name that includes `offset`. */
 export function isDisplayedName(records: string, offset: number, language: Language): boolean {
-  const mask = records.charCodeAt(records.lastIndexOf(NAME_BOUNDARY, offset) + 1) - EMPTY_MASK_CODE;
-  return (mask & getLanguageBit(language)) !== 0;
+  return (readLanguageMask(records, offset) & getLanguageBit(language)) !== 0;
+}
+
+/** True when no language displays the name that includes `offset`. */
+export function isAlias(records: string, offset: number): boolean {
+  return readLanguageMask(records, offset) === 0;
 }
 
 /** Returns the key of the record whose names include `offset`. */

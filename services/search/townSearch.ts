@@ -1,6 +1,7 @@
 import type { Language } from '../../constants/languages';
 import { MAX_TOWN_RESULTS } from '../../constants/search';
 import {
+  isAlias,
   isDisplayedName,
   loadSearchIndex,
   readRecordKey,
@@ -34,10 +35,19 @@ function readTownIndex({ offset }: NameMatch): number {
   return Number(readRecordKey(loadSearchIndex().towns, offset));
 }
 
+/** The start of an obscure alias is a puzzling result, so it counts only as a last resort. */
+function omitPartialAliases(matches: NameMatch[]): NameMatch[] {
+  const { towns } = loadSearchIndex();
+  const otherMatches = matches.filter(
+    ({ kind, offset }) => kind === 'exact' || !isAlias(towns, offset),
+  );
+  return otherMatches.length > 0 ? otherMatches : matches;
+}
+
 /** Returns the towns of the best matches, followed by those of all other exact matches. */
 function rankTowns(matches: NameMatch[], language: Language): Town[] {
   const { towns } = loadSearchIndex();
-  const rankedMatches = matches
+  const rankedMatches = omitPartialAliases(matches)
     .map((match) => {
       const isDisplayed = isDisplayedName(towns, match.offset, language);
       const penalties = isDisplayed ? DISPLAYED_NAME_PENALTIES : OTHER_NAME_PENALTIES;

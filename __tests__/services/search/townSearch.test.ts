@@ -23,7 +23,7 @@ test.each([
   ['lodz', 'Łódź'],
   ['Qinā', 'Qena'],
   ['makkah', 'Mecca'],
-  ['Donostia', 'San Sebastián'],
+  ['donost', 'San Sebastián'],
   ['Eivissa', 'Ibiza'],
   ['wien', 'Vienna'],
   ['valle de los reyes', 'Valley of the Kings'],
@@ -52,6 +52,10 @@ test.each(['Barcleona', 'Abrcelona', 'Barcelna', 'Varcelona', 'Barrcelona', 'Bar
   'the typo %j suggests Barcelona',
   (text) => expect(listNames(text)[0]).toBe('Barcelona'),
 );
+
+test('the start of an alias is omitted beside other matches', () => {
+  expect(listNames('marv')).toEqual(['Marvdasht']);
+});
 
 test('a match with a typo is marked as approximate', () => {
   expect(searchTowns('Tarfia', 'en').isApproximate).toBe(true);
