@@ -8,7 +8,7 @@ import { findTownAt } from '../places/townAt';
 
 const MAX_SOURCE_DISTANCE_KM = 200;
 
-export interface CloudHistory {
+interface CloudHistory {
   /** Mean total cloud cover in percent, January to December. */
   monthlyPct: number[];
   /** The town that the figures belong to, or null when they are the place's own. */

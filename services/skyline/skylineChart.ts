@@ -15,7 +15,7 @@ const AZIMUTH_TICK_FRACTIONS = [-0.7, 0, 0.7];
 /** A contact nearer than this to the peak is labelled on the other side, to avoid an overlap. */
 const MIN_SAME_SIDE_DISTANCE = 60;
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
 }

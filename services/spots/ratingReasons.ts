@@ -17,7 +17,7 @@ const NEGLIGIBLE_TRADE_OFF_SCORE = 0.9;
 /** Above this elevation, daytime cloud tends to exceed the mean over all hours. */
 const MOUNTAIN_ELEVATION_M = 1200;
 
-export interface FactorDescription {
+interface FactorDescription {
   value: string;
   detail: string;
   /** The length of the factor's bar: 1 or more is ideal. */

@@ -6,7 +6,7 @@ import { getObservation, type Observation } from '../places/observation';
 import { getRating } from './rating';
 import type { Rating } from './rule';
 
-export interface RatedSpot {
+interface RatedSpot {
   observation: Observation;
   rating: Rating;
 }

@@ -40,7 +40,7 @@ export interface Benchmarks {
 
 export type FactorId = 'duration' | 'cloud' | 'clearance' | 'margin';
 export type Recommendation = 'best' | 'great';
-export type Exclusion = 'notTotal' | 'atEdge' | 'sunHidden' | 'unknownCloud' | 'unknownSkyline';
+type Exclusion = 'notTotal' | 'atEdge' | 'sunHidden' | 'unknownCloud' | 'unknownSkyline';
 
 export interface Rating {
   /** Viewing quality from 1 to 5, unrounded. */

@@ -54,7 +54,7 @@ export function querySpots(observations: Observation[], query: SpotQuery): Obser
     .map(({ observation }) => observation);
 }
 
-export interface CountrySummary {
+interface CountrySummary {
   countryCode: string;
   spotCount: number;
   /** Null when none of the country's spots is total. */

@@ -4,7 +4,7 @@ import { findNearestTown } from '../places/nearbyTowns';
 const ADVISORY_COUNTRY_CODES = new Set(['LY', 'SD', 'SO', 'YE']);
 const MECCA = { key: 'town:104515', countryCode: 'SA', radiusKm: 25 };
 
-export type TravelNotice = 'advisory' | 'mecca';
+type TravelNotice = 'advisory' | 'mecca';
 
 /** What a visitor must know before planning a trip to `place`. It never affects a rating. */
 export function getTravelNotice(place: Place): TravelNotice | null {
