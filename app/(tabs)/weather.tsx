@@ -16,6 +16,7 @@ export default function WeatherRoute() {
   const { place, circumstances } = observation;
   const { weather, comparedPlaces, nearbySpots } = useSelectionWeather(observation);
   const outlook = weather.outlooks.get(place.key);
+  const hasForecast = outlook?.basis === 'forecast' && circumstances.status !== 'none';
   const statusNotice = <ForecastStatusNotice observation={observation} weather={weather} />;
   const comparisonCard = (
     <ComparisonCloudCard
@@ -26,8 +27,11 @@ export default function WeatherRoute() {
   );
   return (
     <Screen backdrop={<TwilightBackdrop />} testID="weather-screen">
-      <WeatherHeader observation={observation} />
-      {outlook?.basis === 'forecast' && circumstances.status !== 'none' ? (
+      <WeatherHeader
+        observation={observation}
+        isUpdating={hasForecast && weather.refresh.isFetching}
+      />
+      {hasForecast ? (
         <>
           <ForecastSections
             observation={observation}

@@ -16,13 +16,14 @@ import { useColors } from '../ui/theme';
 import type { ForecastRefresh } from './useForecastRefresh';
 import type { Weather } from './useWeather';
 
-function LoadingCard({ label }: { label: string }) {
+function LoadingCard() {
+  const { t } = useFormatter();
   const colors = useColors();
   return (
     <Card testID="forecast-loading">
       <Row gap="md">
         <ActivityIndicator aria-hidden color={colors.accent} />
-        <Text variant="bodyStrong">{label}</Text>
+        <Text variant="bodyStrong">{t('weather.loading')}</Text>
       </Row>
     </Card>
   );
@@ -54,10 +55,9 @@ export function ForecastStatusNotice({
   const status = getStatus(observation);
   switch (status) {
     case 'ready':
-      if (refresh.isFetching) return <LoadingCard label={t('weather.updating')} />;
       return <FailureNotice title={t('weather.outdated')} refresh={refresh} />;
     case 'loading':
-      return <LoadingCard label={t('weather.loading')} />;
+      return <LoadingCard />;
     case 'failed':
       return <FailureNotice title={t('weather.unavailable')} refresh={refresh} />;
     case 'notVisible':

@@ -40,7 +40,7 @@ function HourRow({ hour, utcOffsetMin, isNearestToMax }: RowProps) {
           )}
         </Text>
       </Row>
-      <Row isWrapping gap="xs">
+      <Row isWrapping style={styles.values}>
         {values.map(([name, value]) => (
           <Column key={name} style={styles.value}>
             <Text variant="footnote" color="muted">
@@ -83,6 +83,7 @@ export function HourlyRows({ hours, utcOffsetMin, maxMs }: Props) {
 
 const styles = StyleSheet.create({
   summary: { columnGap: SPACING.sm },
+  values: { rowGap: SPACING.xs },
   // Five values share a row at 390 pt, and wrap after the cloud layers at 320 pt.
-  value: { flexGrow: 1, minWidth: 61 },
+  value: { flexGrow: 1, minWidth: 64, maxWidth: '33.3%' },
 });

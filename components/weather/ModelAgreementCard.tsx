@@ -15,9 +15,11 @@ interface Props {
   confidence: ForecastConfidence;
 }
 
+/** Renders nothing for a forecast that was fetched without models. */
 export function ModelAgreementCard({ eventId, outlook, confidence }: Props) {
   const { t } = useTranslation();
   const { models, agreement, isLongRange } = confidence;
+  if (!outlook.forecast.modelCloudPct) return null;
   return (
     <Card testID="forecast-models">
       <CardHeading

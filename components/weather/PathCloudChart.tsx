@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Text as SvgText } from 'react-native-svg';
 
 import { FONTS } from '../../constants/theme';
+import { clamp } from '../../services/math/clamp';
 import type { PathCloud } from '../../services/weather/pathCloud';
 import { useFormatter } from '../root/LocaleProvider';
 import { useElementSize } from '../ui/useElementSize';
@@ -12,8 +13,9 @@ import { useChartColors } from './useChartColors';
 
 const PLOT_TOP = 10;
 const PLOT_BOTTOM = 140;
+const MARKER_RADIUS = 6;
 const GRID_STEP_PCT = 25;
-/** The axis extends this far past the outermost towns, so that a place near an end is marked. */
+/** The axis extends this far past the outermost towns. A place beyond it is marked at the end. */
 const MARGIN_DEG = 2;
 /** Bands further apart than this are not joined by a solid line. */
 const MAX_JOINED_SPAN_DEG = 4;
@@ -82,11 +84,11 @@ export function PathCloudChart({ pathCloud: { bands, countries }, marker, spoken
         {marker && (
           <Line {...getRule(marker.cloudPct)} stroke={colors.highlight} strokeDasharray="3 4" />
         )}
-        {marker && marker.lon > westLon && marker.lon < eastLon && (
+        {marker && (
           <Circle
-            cx={getX(marker.lon)}
+            cx={clamp(getX(marker.lon), plotLeft, width - MARKER_RADIUS)}
             cy={getY(marker.cloudPct)}
-            r={6}
+            r={MARKER_RADIUS}
             fill={colors.highlight}
             stroke={colors.card}
             strokeWidth={2}

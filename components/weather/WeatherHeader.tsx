@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { joinDetails } from '../../services/i18n/formatter';
@@ -8,10 +8,18 @@ import type { Observation } from '../../services/places/observation';
 import { useFormatter } from '../root/LocaleProvider';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { useColors } from '../ui/theme';
+
+interface Props {
+  observation: Observation;
+  /** True while a displayed forecast is being refreshed. */
+  isUpdating: boolean;
+}
 
 /** Scrolls with the content, because a pinned header would clip the hero's corona. */
-export function WeatherHeader({ observation }: { observation: Observation }) {
+export function WeatherHeader({ observation, isUpdating }: Props) {
   const { t, formatPlaceName, formatEventDate } = useFormatter();
+  const colors = useColors();
   const router = useRouter();
   const placeName = formatPlaceName(observation.place);
   return (
@@ -20,11 +28,16 @@ export function WeatherHeader({ observation }: { observation: Observation }) {
         title={t('common.tabs.weather')}
         subtitle={joinDetails(placeName, formatEventDate(observation.eventId, 'long'))}
         trailing={
-          <IconButton
-            icon={Search}
-            label={t('home.changePlace', { place: placeName })}
-            onPress={() => router.navigate('/search')}
-          />
+          <>
+            {isUpdating && (
+              <ActivityIndicator aria-label={t('weather.updating')} color={colors.accent} />
+            )}
+            <IconButton
+              icon={Search}
+              label={t('home.changePlace', { place: placeName })}
+              onPress={() => router.navigate('/search')}
+            />
+          </>
         }
       />
     </View>

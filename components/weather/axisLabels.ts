@@ -2,7 +2,7 @@ import { clamp } from '../../services/math/clamp';
 
 export const LABEL_ROW_COUNT = 2;
 
-export interface AxisLabel {
+interface AxisLabel {
   text: string;
   /** The position on the axis that the label names. */
   x: number;

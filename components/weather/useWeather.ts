@@ -14,7 +14,7 @@ import { useForecastRefresh, type ForecastRefresh } from './useForecastRefresh';
 import { useForecastWindowState } from './useForecastWindowState';
 
 /** Why a place has no forecast outlook, or `ready` when it has one. */
-export type ForecastStatus =
+type ForecastStatus =
   'ready' | 'upcoming' | 'closed' | 'notVisible' | 'loading' | 'failed' | 'noValues';
 
 export interface Weather {

@@ -89,7 +89,7 @@ export const forecast = defineTranslations({
     hourly: {
       title: 'Hora a hora',
       subtitle: 'Nubosidad en %',
-      expand: 'Ver detalle por horas',
+      expand: 'Ver detalle',
       collapse: 'Ocultar detalle',
       legend:
         'Las nubes bajas y medias tapan el Sol; las altas suelen solo velarlo. La lluvia es la probabilidad en la hora anterior. Un guion indica que no hay dato.',
@@ -154,7 +154,7 @@ export const forecast = defineTranslations({
     hourly: {
       title: 'Hora a hora',
       subtitle: 'Nebulosidade em %',
-      expand: 'Ver detalhe por hora',
+      expand: 'Ver detalhe',
       collapse: 'Ocultar detalhe',
       legend:
         'As nuvens baixas e médias tapam o Sol; as altas costumam apenas velá-lo. A chuva é a probabilidade na hora anterior. Um traço indica um valor desconhecido.',

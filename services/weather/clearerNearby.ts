@@ -8,7 +8,7 @@ import type { CloudOutlooks, ForecastOutlook } from './cloudOutlook';
 export const MIN_IMPROVEMENT_PCT = 20;
 const MAX_SUGGESTION_COUNT = 4;
 
-export interface NearbySpot {
+interface NearbySpot {
   observation: Observation;
   distanceKm: number;
   bearingDeg: number;

@@ -14,7 +14,7 @@ const SKY_COVERS = [
 const HOT_TEMPERATURE_C = 35;
 const EXTREME_TEMPERATURE_C = 40;
 
-export type SkyCover = (typeof SKY_COVERS)[number]['cover'] | 'overcast';
+type SkyCover = (typeof SKY_COVERS)[number]['cover'] | 'overcast';
 export type Verdict = SkyCover | 'highCloud';
 
 export function getSkyCover(cloudPct: number): SkyCover {
@@ -43,7 +43,7 @@ export function getConditionsAt(hours: ForecastHour[], timeMs: number) {
   };
 }
 
-export interface HeatRisk {
+interface HeatRisk {
   level: 'hot' | 'extreme';
   peakTemperatureC: number;
 }

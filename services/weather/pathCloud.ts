@@ -1,7 +1,7 @@
 import type { EventId } from '../../constants/eclipses';
+import { readMonthlyCloudPct } from '../../database/bundled/cloud';
 import { loadSpotTable } from '../../database/bundled/spots';
 import { getTown } from '../../database/bundled/towns';
-import { getEventMonthCloudPct } from '../climate/cloudHistory';
 import { getMean } from '../math/getMean';
 
 interface TownCloud {
@@ -44,10 +44,11 @@ function groupTowns<Key>(towns: TownCloud[], getKey: (town: TownCloud) => Key): 
 }
 
 export function getPathCloud(eventId: EventId): PathCloud {
-  const towns = loadSpotTable().events[eventId].destinations.flatMap((index) => {
+  const monthIndex = new Date(eventId).getUTCMonth();
+  const towns = loadSpotTable().events[eventId].destinations.map((index) => {
     const town = getTown(index);
-    const cloudPct = getEventMonthCloudPct(eventId, town);
-    return cloudPct === null ? [] : { lon: town.lon, countryCode: town.countryCode, cloudPct };
+    const cloudPct = readMonthlyCloudPct(town)[monthIndex]!;
+    return { lon: town.lon, countryCode: town.countryCode, cloudPct };
   });
   return {
     bands: groupTowns(towns, ({ lon }) => Math.floor(lon)),
