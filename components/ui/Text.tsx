@@ -16,6 +16,8 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: Props) {
   const colors = useColors();
   const typography = TYPOGRAPHY[variant];
+  // Inter's tabular figures also widen the hyphen, which would split words such as Cluj-Napoca.
+  const hasHyphen = typeof props.children === 'string' && props.children.includes('-');
   return (
     <NativeText
       maxFontSizeMultiplier={
@@ -23,6 +25,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
       }
       style={[
         styles.base,
+        !hasHyphen && styles.tabular,
         typography,
         { color: colors[color] },
         isCentered && styles.centered,
@@ -34,6 +37,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
 }
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  base: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });
