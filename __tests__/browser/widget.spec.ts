@@ -20,7 +20,7 @@ async function getWriteCount(page: Page): Promise<number> {
 
 async function openSelectedSpot(page: Page): Promise<void> {
   await openApp(page, {
-    path: `/spot?saved=${RIDGE_SPOT.id}`,
+    path: `/spot?lat=${RIDGE_SPOT.lat}&lon=${RIDGE_SPOT.lon}&event=2027-08-02&saved=${RIDGE_SPOT.id}`,
     records: {
       [RIDGE_STORAGE_KEY]: RIDGE_SPOT,
       'selection:v1:2027-08-02': getSavedPlace(RIDGE_SPOT),

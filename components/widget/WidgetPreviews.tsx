@@ -56,5 +56,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.line,
   },
-  caption: { alignSelf: 'stretch' },
+  caption: { alignSelf: 'stretch', paddingHorizontal: SPACING.md },
 }));

@@ -13,6 +13,15 @@ const PARTIAL_SUN_RADIUS = 0.5;
 const MIN_CRESCENT_WIDTH = 0.07;
 const MIN_GLYPH_CRESCENT_WIDTH = 0.16;
 const GROUND_RADIUS = 4;
+const HORIZON_Y = 0.7 * PARTIAL_SUN_RADIUS;
+/** An illustration of the night sky, as x, y and radius. */
+const STARS = [
+  [-0.42, -0.12, 0.016],
+  [-0.22, -0.44, 0.024],
+  [0.02, -0.06, 0.013],
+  [0.24, -0.36, 0.03],
+  [0.46, 0.04, 0.018],
+] as const;
 
 function createDisk(x: number, y: number, radius: number, color: string): WidgetDisk {
   const roundLength = (length: number) => Number(length.toFixed(3));
@@ -34,6 +43,16 @@ function widenCrescent(geometry: SkyGeometry, minWidth: number): SkyGeometry {
   return { ...geometry, moonX: moonX * scale, moonY: moonY * scale };
 }
 
+function createNightDrawing(): WidgetDrawing {
+  const sky = createDisk(0, 0, SKY_RADIUS, SKY_COLORS.moon);
+  const stars = STARS.map(([x, y, radius]) => createDisk(x, y, radius, WIDGET_COLORS.text));
+  return {
+    hasCorona: false,
+    clipRadius: SKY_RADIUS,
+    disks: [sky, ...stars, createGround(HORIZON_Y)],
+  };
+}
+
 /** The deepest visible moment of the eclipse. */
 export function createEclipseDrawing({
   eventId,
@@ -48,15 +67,19 @@ export function createEclipseDrawing({
   }
 
   const hasHorizon = sunAltMaxDeg <= HORIZON_ALTITUDE_DEG;
+  if (hasHorizon && !geometry) return createNightDrawing();
+
   const skyColor = hasHorizon ? WIDGET_SKY_COLORS.dusk : WIDGET_SKY_COLORS.day;
-  const disks = [createDisk(0, 0, SKY_RADIUS, skyColor)];
-  if (geometry || !hasHorizon) disks.push(createDisk(0, 0, PARTIAL_SUN_RADIUS, SKY_COLORS.sun));
+  const disks = [
+    createDisk(0, 0, SKY_RADIUS, skyColor),
+    createDisk(0, 0, PARTIAL_SUN_RADIUS, SKY_COLORS.sun),
+  ];
   if (geometry) {
     disks.push(
       createMoon(widenCrescent(geometry, MIN_CRESCENT_WIDTH), PARTIAL_SUN_RADIUS, skyColor),
     );
   }
-  if (hasHorizon) disks.push(createGround(0.7 * PARTIAL_SUN_RADIUS));
+  if (hasHorizon) disks.push(createGround(HORIZON_Y));
   return { hasCorona: false, clipRadius: SKY_RADIUS, disks };
 }
 

@@ -1,4 +1,4 @@
-/** Words a widget state. The result names dates and clock times only, so it is true at any time. */
+/** Formats a widget state. The text names dates and clock times only, so it is true at any time. */
 import type { Milestone } from '../eclipse';
 import { joinDetails, type Formatter } from '../i18n/formatter';
 import type { Observation } from '../places/observation';
@@ -6,7 +6,7 @@ import { BLANK_SNAPSHOT } from './emptyTimeline';
 import type { WidgetSnapshot } from './widget';
 import type { EventState, WidgetState } from './widgetState';
 
-export type SnapshotContent = Omit<WidgetSnapshot, 'startMs'>;
+type SnapshotContent = Omit<WidgetSnapshot, 'startMs'>;
 
 function formatSuffix(...parts: (string | null | false)[]): string {
   const details = joinDetails(...parts);
@@ -28,7 +28,7 @@ function describeEvent(formatter: Formatter, observation: Observation): Snapshot
     eventId,
     status: t(isAtEdge ? 'eclipse.atEdge' : `eclipse.status.${status}`),
     statusSuffix: formatSuffix(
-      isAtEdge ? formatVerdict(circumstances) : formatExtent(circumstances),
+      isAtEdge && status === 'total' ? formatVerdict(circumstances) : formatExtent(circumstances),
     ),
     footnote: formatEventDate(eventId, 'short'),
   };

@@ -72,7 +72,7 @@ describe.each(FAMILIES)('%s', (family) => {
     ['a partial place', buildTestTimeline(findTown('Seville')), JANUARY, ['Maximum in']],
     [
       'a sunset',
-      buildTestTimeline(findTown('Tunis'), { builtAt: '2026-08-01' }),
+      buildTestTimeline(findTown('Tunis'), { builtAt: '2026-08-01', eventOverride: '2026-08-12' }),
       '2026-08-12T18:00Z',
       ['Sunset in'],
     ],

@@ -82,15 +82,23 @@ test('a partial place counts to the maximum', () => {
   });
 });
 
-test('a place at the edge says so in every size', () => {
+test('a partial place at the edge says so in every size', () => {
   expect(buildTestTimeline(findTown('Almería')).snapshots[0]).toMatchObject({
     status: 'At the edge',
-    statusSuffix: ' · Partial · 99.9% covered',
+    statusSuffix: ' · 99.9% covered',
   });
 });
 
+test('a total place at the edge leads with the edge, not with "Total"', () => {
+  const [snapshot] = buildTestTimeline(findTown('Bilbao'), BEFORE_2026).snapshots;
+  expect(snapshot!.status + snapshot!.statusSuffix).toMatch(/^At the edge · Total · \d+s$/);
+});
+
 describe('a place where the Sun sets eclipsed', () => {
-  const timeline = buildTestTimeline(findTown('Tunis'), BEFORE_2026);
+  const timeline = buildTestTimeline(findTown('Tunis'), {
+    ...BEFORE_2026,
+    eventOverride: '2026-08-12',
+  });
 
   test('has no timer for a hidden phase', () => {
     const snapshots = timeline.snapshots.filter(({ eventId }) => eventId === '2026-08-12');
@@ -198,7 +206,7 @@ test.each(LANGUAGES)('never mentions glasses or says "now" in %s', (language) =>
 });
 
 test('keeps a spot name as text', () => {
-  const text = '<b>{{verdict}}</b> $t(widget.title) "%s"';
+  const text = '<b>{{verdict}}</b> $t(widget.name) "%s"';
   const timeline = buildTestTimeline({ ...TARIFA, label: { kind: 'text', text } });
   expect(timeline.summaries['2027-08-02']?.cityName).toBe(text);
 });
