@@ -13,7 +13,10 @@ export const CREDITS = [
     text: 'Contains modified Copernicus Climate Change Service information (ERA5)',
   },
   { subject: 'terrain', text: 'NASA/USGS SRTM30 · GTOPO30 · SRTM30_PLUS' },
-  { subject: 'forecast', text: 'Open-Meteo.com (CC BY 4.0) · GeoNames (CC BY 4.0)' },
+  {
+    subject: 'forecast',
+    text: 'Open-Meteo.com (CC BY 4.0; averaged and interpolated) · GeoNames (CC BY 4.0)',
+  },
   { subject: 'compass', text: 'World Magnetic Model 2025 (NOAA NCEI, British Geological Survey)' },
   { subject: 'fonts', text: 'Fraunces · Inter (SIL Open Font License)' },
 ] as const;
