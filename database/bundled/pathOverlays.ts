@@ -16,7 +16,7 @@ export interface PathOverlay {
   encodedLines: string;
 }
 
-export type PathOverlayTable = Record<EventId, PathOverlay[]>;
+type PathOverlayTable = Record<EventId, PathOverlay[]>;
 
 /** Required on first use to keep it out of start-up. */
 export function loadPathOverlays(eventId: EventId): PathOverlay[] {

@@ -13,6 +13,8 @@ const CELL_SIZE = 1 / COLUMN_COUNT;
 /** Shorter rings are artefacts of the grid at the narrow tip of a region. */
 const MIN_RING_LENGTH = 24;
 const MAX_SUBDIVISION_DEPTH = 16;
+/** In chord lengths. The tip of a duration line is many times longer than it is wide. */
+const MAX_ARC_HEIGHT = 24;
 
 type Predicate = (point: Point) => boolean;
 
@@ -56,7 +58,7 @@ function findArcMiddle(isInside: Predicate, start: Point, end: Point, tolerance:
   const isMiddleInside = isInside(middle);
   const length = getPointDistance(start, end);
   const normalEnd: Point = [middle[0] + start[1] - end[1], middle[1] + end[0] - start[0]];
-  for (let distance = tolerance; distance < 4 * length; distance *= 1.5) {
+  for (let distance = tolerance; distance < MAX_ARC_HEIGHT * length; distance *= 1.5) {
     for (const side of [-1, 1]) {
       const probe = interpolatePoint(middle, normalEnd, (side * distance) / length);
       if (isInside(probe) !== isMiddleInside) {
