@@ -59,7 +59,7 @@ function createOverlayStyles(
     duration: {
       stroke: `rgba(${totality}, 0.4)`,
       strokeWidth: 0.8,
-      fill: `rgba(${tint}, ${tintOpacity / 5})`,
+      fill: `rgba(${tint}, ${tintOpacity / 10})`,
     },
     band: {
       stroke: `rgba(${totality}, 0.95)`,
@@ -72,7 +72,7 @@ function createOverlayStyles(
 
 const NIGHT = {
   sea: '#0A1D48',
-  land: '#272836',
+  land: '#2B2D3D',
   /** Lightens the band over the sea, which a gold fill would turn grey. */
   bandWash: 'rgba(120, 170, 235, 0.09)',
   coast: '#5A70A6',

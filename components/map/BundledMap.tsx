@@ -6,7 +6,7 @@ import { G } from 'react-native-svg';
 import type { Point } from '../../database/bundled/mapGeometry';
 import { findPlaceAt, placeAnnotations } from '../../services/map/annotations';
 import { toScreenPoint, zoomCamera } from '../../services/map/camera';
-import { buildCanvas, OVERSCAN_PT } from '../../services/map/canvas';
+import { BACKDROP_SCALE, buildCanvas, OVERSCAN_PT } from '../../services/map/canvas';
 import { unproject } from '../../services/map/projection';
 import { useFormatter } from '../root/LocaleProvider';
 import { AnnotationDrawing } from './AnnotationDrawing';
@@ -63,7 +63,7 @@ export function BundledMap({ model }: { model: MapModel }) {
     >
       <MapLayerStack liveCamera={liveCamera}>
         <MapLayer viewport={canvas.backdropViewport}>
-          <SceneDrawing scene={canvas.backdropScene} />
+          <SceneDrawing scene={canvas.backdropScene} overlayScale={BACKDROP_SCALE} />
         </MapLayer>
         <MapLayer viewport={canvas.viewport}>
           <SceneDrawing scene={canvas.scene} />

@@ -13,6 +13,7 @@ import { getObservation } from '../../services/places/observation';
 import { createPointPlace } from '../../services/places/pointPlace';
 import { getSelectedPlace } from '../../services/plans/selection';
 import { useDatabase } from '../root/appContext';
+import { useSavedPlaces } from '../savedSpots/useSavedPlaces';
 import { useElementSize } from '../ui/useElementSize';
 import { CameraControls } from './CameraControls';
 import { HintCard } from './HintCard';
@@ -48,8 +49,9 @@ export function PathMap({ eventId, initialPin, size }: Props) {
   const selectedPlace = useStore(useDatabase().selections, (selections) =>
     getSelectedPlace(selections, eventId),
   );
-  const markers = useMapMarkers(eventId, selectedPlace);
-  const { pin, readoutPlace, placePin, dragPin } = usePin(initialPin);
+  const savedPlaces = useSavedPlaces(eventId);
+  const markers = useMapMarkers(eventId, selectedPlace, savedPlaces);
+  const { pin, readoutPlace, placePin, dragPin } = usePin(initialPin, savedPlaces);
   const { tileStatus, markTilesLoaded, toggleTiles } = useTileStatus();
   const getCameraFor = (place: Place | null) =>
     place
@@ -101,7 +103,7 @@ export function PathMap({ eventId, initialPin, size }: Props) {
           <PinCard
             pin={getObservation(eventId, readoutPlace)}
             selection={selectedPlace && getObservation(eventId, selectedPlace)}
-            onChange={placePin}
+            onRemove={() => placePin(null)}
           />
         ) : (
           <HintCard onDropPin={() => placePin(createPointPlace(unproject([camera.x, camera.y])))} />

@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import type { Place } from '../../database/place';
 import { getPinReadout, type PinGain } from '../../services/map/pinReadout';
 import type { Observation } from '../../services/places/observation';
 import { getSavedSpotId } from '../../services/savedSpots/savedPlace';
@@ -43,11 +42,10 @@ function GainRow({ gain }: { gain: PinGain }) {
 interface Props {
   pin: Observation;
   selection: Observation | null;
-  /** Receives the saved spot that replaces the pin, or null when the pin is removed. */
-  onChange: (place: Place | null) => void;
+  onRemove: () => void;
 }
 
-export function PinCard({ pin, selection, onChange }: Props) {
+export function PinCard({ pin, selection, onRemove }: Props) {
   const formatter = useFormatter();
   const { t } = formatter;
   const openSpot = useOpenSpot();
@@ -55,7 +53,7 @@ export function PinCard({ pin, selection, onChange }: Props) {
   const { eventId, place, circumstances } = pin;
   const { title, subtitle, stats, gain } = getPinReadout(formatter, pin, selection);
   const actions = (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm">
       {getSavedSpotId(place) === null && (
         <View style={styles.mainAction}>
           <Button label={t('savedSpots.save')} onPress={() => setIsSaving(true)} />
@@ -83,25 +81,21 @@ export function PinCard({ pin, selection, onChange }: Props) {
             </Text>
           </Column>
           <View style={styles.closeButton}>
-            <IconButton
-              icon={X}
-              variant="plain"
-              label={t('map.pin.remove')}
-              onPress={() => onChange(null)}
-            />
+            <IconButton icon={X} variant="plain" label={t('map.pin.remove')} onPress={onRemove} />
           </View>
         </Row>
         <VerdictBadges circumstances={circumstances} />
-        <StatGrid stats={stats} />
+        <Row isWrapping align="flex-start" style={styles.stats}>
+          {stats.map((stat, index) => (
+            <View key={index} style={styles.stat}>
+              <StatGrid stats={[stat]} />
+            </View>
+          ))}
+        </Row>
         {gain && <GainRow gain={gain} />}
       </MapCard>
       {isSaving && (
-        <SaveSpotSheet
-          eventId={eventId}
-          place={place}
-          onSaved={onChange}
-          onClose={() => setIsSaving(false)}
-        />
+        <SaveSpotSheet eventId={eventId} place={place} onClose={() => setIsSaving(false)} />
       )}
     </>
   );
@@ -109,6 +103,9 @@ export function PinCard({ pin, selection, onChange }: Props) {
 
 const styles = StyleSheet.create({
   closeButton: { marginTop: -SPACING.sm, marginRight: -SPACING.md },
+  // Fixed columns keep the figures from reflowing while the pin is dragged.
+  stats: { rowGap: SPACING.xs },
+  stat: { width: '50%' },
   mainAction: { flexGrow: 2, flexShrink: 1 },
   action: { flexGrow: 1 },
 });

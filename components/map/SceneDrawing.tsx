@@ -4,8 +4,14 @@ import { G, Path } from 'react-native-svg';
 import type { Scene } from '../../services/map/scene';
 import { useMapColors } from './useMapColors';
 
+interface Props {
+  scene: Scene;
+  /** Thins the overlays' lines in a drawing that is displayed enlarged. */
+  overlayScale?: number;
+}
+
 /** The base map and the overlays, for an Svg on a sea-coloured background. */
-export const SceneDrawing = memo(function SceneDrawing({ scene }: { scene: Scene }) {
+export const SceneDrawing = memo(function SceneDrawing({ scene, overlayScale = 1 }: Props) {
   const colors = useMapColors();
   const filledOverlays = scene.overlays.filter(({ fillPath }) => fillPath !== '');
   const band = filledOverlays.find(({ kind }) => kind === 'band');
@@ -26,7 +32,7 @@ export const SceneDrawing = memo(function SceneDrawing({ scene }: { scene: Scene
           key={`${kind}:${index}`}
           d={strokePath}
           stroke={colors.overlays[kind].stroke}
-          strokeWidth={colors.overlays[kind].strokeWidth}
+          strokeWidth={colors.overlays[kind].strokeWidth * overlayScale}
           strokeDasharray={colors.overlays[kind].dashPattern}
           testID={`overlay-${kind}`}
         />

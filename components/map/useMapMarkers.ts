@@ -5,10 +5,12 @@ import type { Place } from '../../database/place';
 import { listMarkers, type MapMarker } from '../../services/map/markers';
 import { listRecommendedSpots } from '../../services/spots/recommendedSpots';
 import type { Recommendation } from '../../services/spots/rule';
-import { useSavedPlaces } from '../savedSpots/useSavedPlaces';
 
-export function useMapMarkers(eventId: EventId, selectedPlace: Place | null): MapMarker[] {
-  const savedPlaces = useSavedPlaces(eventId);
+export function useMapMarkers(
+  eventId: EventId,
+  selectedPlace: Place | null,
+  savedPlaces: Place[],
+): MapMarker[] {
   // Rating loads the cloud and skyline tables, which the first paint does not wait for.
   const hasPainted = useDeferredValue(true, false);
   return useMemo(() => {

@@ -8,14 +8,14 @@ export const OVERSCAN_PT = 56;
 
 /** At half the view's size and an eighth of its scale, the backdrop spans four views. */
 const BACKDROP_SIZE_FACTOR = 0.5;
-const BACKDROP_ZOOM_OFFSET = -3;
+export const BACKDROP_SCALE = 1 / 8;
 
 /** The bundled map's geometry: a sharp scene, and a coarse backdrop that a gesture uncovers. */
 export function buildCanvas(eventId: EventId, { camera, width, height }: Viewport) {
   const viewport = { camera, width: width + 2 * OVERSCAN_PT, height: height + 2 * OVERSCAN_PT };
   const overlays = listVisibleOverlays(eventId, viewport);
   const backdropViewport = {
-    camera: { ...camera, zoom: camera.zoom + BACKDROP_ZOOM_OFFSET },
+    camera: { ...camera, zoom: camera.zoom + Math.log2(BACKDROP_SCALE) },
     width: width * BACKDROP_SIZE_FACTOR,
     height: height * BACKDROP_SIZE_FACTOR,
   };

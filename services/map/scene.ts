@@ -1,5 +1,5 @@
 import type { OverlayKind } from '../../constants/map';
-import type { Line } from '../../database/bundled/mapGeometry';
+import type { Bounds, Line } from '../../database/bundled/mapGeometry';
 import type { PathOverlay } from '../../database/bundled/pathOverlays';
 import { listVisibleTiles, type BaseLayer } from './baseTiles';
 import { getScale, type Viewport } from './camera';
@@ -9,24 +9,29 @@ import { createShape, formatFillPath, formatStrokePath, type Shape } from './pat
 /** Rivers and lakes are accurate to a few kilometres: closer in, a town could change banks. */
 const INLAND_WATER_MAX_ZOOM = 8.5;
 const RIVER_MIN_ZOOM = 3.5;
-/** In world units. Antarctica continues below the last row of tiles. */
-const LAND_BOTTOM = 3;
+/** In world units. The Arctic Ocean and Antarctica continue this far beyond the tiles. */
+const POLAR_EXTENT = 2;
 
 /** SVG path data in screen points. */
 export interface Scene extends Record<BaseLayer | 'land', string> {
   overlays: { kind: OverlayKind; fillPath: string; strokePath: string }[];
 }
 
+function createRectangle([left, top, right, bottom]: Bounds): Shape {
+  return createShape([
+    [left, top],
+    [right, top],
+    [right, bottom],
+    [left, bottom],
+  ]);
+}
+
+const ARCTIC_OCEAN = createRectangle([0, -POLAR_EXTENT, 1, 0]);
+
 /** The sea is drawn over this shape. The inset keeps land from showing along the world's edge. */
 function createLandShape(zoom: number): Shape {
-  const min = 1 / getScale(zoom);
-  const max = 1 - min;
-  return createShape([
-    [min, min],
-    [max, min],
-    [max, LAND_BOTTOM],
-    [min, LAND_BOTTOM],
-  ]);
+  const inset = 1 / getScale(zoom);
+  return createRectangle([inset, inset, 1 - inset, 1 + POLAR_EXTENT]);
 }
 
 function listLayersAtZoom(zoom: number): BaseLayer[] {
@@ -46,7 +51,7 @@ export function buildScene(
     layers.includes(layer) ? tiles.flatMap((tile) => tile[layer]) : [];
   return {
     land: formatFillPath([createLandShape(viewport.camera.zoom)], viewport),
-    sea: formatFillPath(getShapes('sea'), viewport),
+    sea: formatFillPath([ARCTIC_OCEAN, ...getShapes('sea')], viewport),
     coast: formatStrokePath(getShapes('coast'), viewport),
     lakes: formatFillPath(getShapes('lakes'), viewport),
     rivers: formatStrokePath(getShapes('rivers'), viewport),
