@@ -5,6 +5,7 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Text } from '../components/ui/Text';
 import { WidgetInstructions } from '../components/widget/WidgetInstructions';
 import { WidgetPreviews } from '../components/widget/WidgetPreviews';
+import { WidgetTimerNotice } from '../components/widget/WidgetTimerNotice';
 
 export default function WidgetRoute() {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export default function WidgetRoute() {
       <Text color="muted">{t('widget.description')}</Text>
       <WidgetPreviews />
       <WidgetInstructions />
+      <WidgetTimerNotice />
     </Screen>
   );
 }

@@ -130,3 +130,10 @@ for (const { platform, expectedStep } of [
     await expect(page.getByTestId('widget-screen')).toContainText(expectedStep);
   });
 }
+
+test('on Android the Widget page offers exact alarms until they are allowed', async ({ page }) => {
+  await openApp(page, { town: 'Luxor', path: '/widget', dev: { widget: { platform: 'android' } } });
+  const allowButton = page.getByRole('button', { name: 'Allow exact alarms' });
+  await allowButton.click();
+  await expect(allowButton).toBeHidden();
+});

@@ -26,6 +26,10 @@ export const widget = defineTranslations({
     nextEclipseIn: 'Next eclipse in',
     nextContact: 'Next',
     empty: { message: 'Choose where you will watch', footnote: 'Tap to begin' },
+    timerNotice: {
+      title: 'Make it tick on the day',
+      body: 'Without permission for exact alarms, the widget shows each phase’s time instead of a running timer.',
+    },
     howTo: {
       title: 'Add it to your home screen',
       hold: 'Touch and hold an empty part of your home screen.',
@@ -61,6 +65,10 @@ export const widget = defineTranslations({
     nextEclipseIn: 'Próximo eclipse en',
     nextContact: 'Siguiente',
     empty: { message: 'Elige dónde lo verás', footnote: 'Toca para empezar' },
+    timerNotice: {
+      title: 'Cuenta atrás en directo',
+      body: 'Sin permiso para alarmas exactas, el widget muestra la hora de cada fase en vez de un temporizador.',
+    },
     howTo: {
       title: 'Añádelo a tu pantalla de inicio',
       hold: 'Mantén pulsada una zona vacía de la pantalla de inicio.',
@@ -99,6 +107,10 @@ export const widget = defineTranslations({
     nextEclipseIn: 'Próximo eclipse em',
     nextContact: 'A seguir',
     empty: { message: 'Escolha onde o vai ver', footnote: 'Toque para começar' },
+    timerNotice: {
+      title: 'Contagem em direto',
+      body: 'Sem autorização para alarmes exatos, o widget mostra a hora de cada fase em vez de um temporizador.',
+    },
     howTo: {
       title: 'Adicione-o ao ecrã principal',
       hold: 'Mantenha premida uma zona vazia do ecrã principal.',
@@ -134,6 +146,10 @@ export const widget = defineTranslations({
     nextEclipseIn: 'Următoarea eclipsă în',
     nextContact: 'Urmează',
     empty: { message: 'Alege de unde vei privi', footnote: 'Atinge ca să începi' },
+    timerNotice: {
+      title: 'Numărătoare în timp real',
+      body: 'Fără permisiunea pentru alarme exacte, widgetul arată ora fiecărei faze în locul unui cronometru.',
+    },
     howTo: {
       title: 'Adaugă-l pe ecranul principal',
       hold: 'Ține apăsat pe o zonă liberă a ecranului principal.',
