@@ -5,6 +5,7 @@ import * as contactTable from '../../components/eclipse/ContactTable';
 import { liveStore, renderLiveApp } from '../support/liveApp';
 import { openTestDatabase } from '../support/memoryStore';
 import { findTown } from '../support/places';
+import { SCREENS } from '../support/screens';
 
 function storeOnboardedUser(): void {
   const database = openTestDatabase(liveStore);
@@ -26,21 +27,7 @@ test('a fresh install leads through onboarding to Home', async () => {
   expect(await screen.findByTestId('verdict')).toHaveTextContent('Total · 6m 21s');
 });
 
-test.each([
-  ['/spots', 'spots-screen'],
-  ['/sky', 'sky-screen'],
-  ['/weather', 'weather-screen'],
-  ['/more', 'more-screen'],
-  ['/search', 'search-screen'],
-  ['/map', 'map-screen'],
-  ['/compare', 'compare-screen'],
-  ['/horizon', 'horizon-screen'],
-  ['/reminders', 'reminders-screen'],
-  ['/widget', 'widget-screen'],
-  ['/safety', 'safety-screen'],
-  ['/about', 'about-screen'],
-  ['/spot?lat=35.9&lon=-5.4&event=2027-08-02', 'spot-screen'],
-])('%s opens without a console error', async (path, testId) => {
+test.each(SCREENS)('$path opens without a console error', async ({ path, testId }) => {
   const consoleError = jest.spyOn(console, 'error').mockClear();
   storeOnboardedUser();
   await renderLiveApp();

@@ -1,18 +1,5 @@
 import type { Language } from '../../constants/languages';
-import { TRANSLATIONS } from '../../constants/translations';
-
-function flattenCatalog(node: unknown, path: string): [key: string, text: string][] {
-  if (typeof node === 'string') return [[path, node]];
-  return Object.entries(node as object).flatMap(([key, child]) =>
-    flattenCatalog(child, `${path}.${key}`),
-  );
-}
-
-function listMessages(language: Language) {
-  return Object.entries(TRANSLATIONS).flatMap(([section, catalogs]) =>
-    flattenCatalog(catalogs[language], section),
-  );
-}
+import { listMessages } from '../support/messages';
 
 /** Singular forms may spell out the count, and only Romanian has `_few`. */
 function getPlaceholdersByKey(language: Language) {
