@@ -28,6 +28,7 @@ export default defineConfig({
     : {
         command: `npm run export:web && npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`,
         url: `http://127.0.0.1:${PORT}`,
+        cwd: __dirname,
         timeout: 600_000,
       },
 });
