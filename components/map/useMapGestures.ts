@@ -20,6 +20,8 @@ const FLING_TIMING = { duration: 480, easing: Easing.out(Easing.cubic) };
 const MIN_FLING_SPEED_PT_PER_S = 400;
 /** A cubic ease-out starts at three times its mean speed. */
 const FLING_TRAVEL_S = FLING_TIMING.duration / MS_PER_SECOND / 3;
+/** The reported velocity can be that of the last move, however long the pointer has rested. */
+const MAX_FLING_PAUSE_MS = 100;
 const MAX_TAP_DISTANCE_PT = 10;
 const MAX_DOUBLE_TAP_DELAY_MS = 220;
 
@@ -35,6 +37,7 @@ export function useMapGestures(
   { onTap, onLongPress, onDoubleTap }: Handlers,
 ) {
   const activeGestureCount = useSharedValue(0);
+  const lastMoveMs = useSharedValue(0);
 
   function beginMovement(): void {
     'worklet';
@@ -45,7 +48,8 @@ export function useMapGestures(
     'worklet';
     activeGestureCount.set(activeGestureCount.get() - 1);
     if (activeGestureCount.get() > 0) return;
-    if (Math.hypot(velocityX, velocityY) < MIN_FLING_SPEED_PT_PER_S) {
+    const hasRested = performance.now() - lastMoveMs.get() > MAX_FLING_PAUSE_MS;
+    if (hasRested || Math.hypot(velocityX, velocityY) < MIN_FLING_SPEED_PT_PER_S) {
       scheduleOnRN(settleCamera, liveCamera.get());
       return;
     }
@@ -71,6 +75,7 @@ export function useMapGestures(
     onActivate: beginMovement,
     onUpdate: ({ changeX, changeY }) => {
       liveCamera.set(panCamera(liveCamera.get(), changeX, changeY));
+      lastMoveMs.set(performance.now());
     },
     onDeactivate: ({ velocityX, velocityY }) => endMovement(velocityX, velocityY),
   });

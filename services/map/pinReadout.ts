@@ -35,7 +35,7 @@ function getGain(formatter: Formatter, pin: Observation, reference: Observation)
   const distanceKm = getDistanceKm(reference.place, pin.place);
   const bearingDeg = getBearingDeg(reference.place, pin.place);
   const { trend, text } = compareExtent(formatter, pin, reference);
-  return { trend, text: joinDetails(text, formatter.formatDisplacement(distanceKm, bearingDeg)) };
+  return { trend, text: `${text}\n${formatter.formatDisplacement(distanceKm, bearingDeg)}` };
 }
 
 function listStats(formatter: Formatter, pin: Observation) {
