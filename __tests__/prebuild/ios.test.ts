@@ -43,11 +43,31 @@ describe('the widget', () => {
     );
   });
 
-  test('bundles the corona and the gallery text', () => {
-    const phaseId = /(\w+) \/\* Resources \*\//.exec(target)![1];
-    const resources = getProjectObject(`${phaseId} /\\* Resources \\*/ = `);
-    expect(resources).toContain('Assets.xcassets');
-    expect(resources).toContain('Localizable.strings');
+  test.each([
+    ['Sources', 'WindowedTimelineProvider.swift'],
+    ['Resources', 'Assets.xcassets'],
+    ['Resources', 'Localizable.strings'],
+    ['Resources', 'PrivacyInfo.xcprivacy'],
+  ])('has a %s phase with %s', (phaseName, fileName) => {
+    const phaseId = new RegExp(`(\\w+) /\\* ${phaseName} \\*/`).exec(target)![1];
+    expect(getProjectObject(`${phaseId} /\\* ${phaseName} \\*/ = `)).toContain(fileName);
+  });
+
+  test('takes its entries from a provider that the target defines', () => {
+    const providerName = /provider: (\w+)\(name: name\)/.exec(widgetSource)![1];
+    const sourcePath = new RegExp(`path = "(\\S+/${providerName}\\.swift)"`).exec(xcodeProject)![1];
+    expect(readFile(`ExpoWidgetsTarget/${sourcePath}`)).toContain(
+      `struct ${providerName}: TimelineProvider`,
+    );
+  });
+
+  test('refers to the app’s privacy manifest', () => {
+    const manifestPath = /path = "(\.\.\S+\.xcprivacy)"/.exec(xcodeProject)![1];
+    expect(readFile(`ExpoWidgetsTarget/${manifestPath}`)).toContain('NSPrivacyAccessedAPITypes');
+  });
+
+  test('leaves AppGroupIdentifier unset, which would move MMKV’s files', () => {
+    expect(listKeys(infoPlist)).not.toContain('AppGroupIdentifier');
   });
 
   test('refers to an asset catalogue that has the corona', () => {

@@ -16,7 +16,7 @@ import {
   type WidgetState,
 } from './widgetState';
 
-/** Bounds the timeline, all of which WidgetKit renders in advance. Later days show the date. */
+/** Bounds the size of the stored timeline. Later days show the date. */
 const DAY_COUNT_HORIZON_MS = 370 * MS_PER_DAY;
 
 export interface TimelineInput {
