@@ -93,6 +93,16 @@ test.each(['widget_small', 'widget_medium', 'widget_large'])(
   },
 );
 
+test.each(['widget_medium_info.xml', 'widget_large_info.xml'])(
+  'the default width in %s selects a wide layout',
+  (fileName) => {
+    const source = resourceFiles.get(join('xml', fileName))!;
+    const [defaultWidthDp] = listMatches(source, /minWidth="(\d+)dp"/g);
+    const [thresholdDp] = listMatches(kotlinSource, /MIN_MEDIUM_WIDTH_DP = (\d+)/g);
+    expect(Number(defaultWidthDp)).toBeGreaterThanOrEqual(Number(thresholdDp));
+  },
+);
+
 test('layouts use only classes that RemoteViews can inflate', () => {
   expect(listMatches(xmlSource, /<([A-Z][\w.]+)/g)).toEqual([
     'Chronometer',
