@@ -119,6 +119,7 @@ test('holds only the permissions that its features use', () => {
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'ACCESS_NETWORK_STATE',
+      'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
