@@ -121,6 +121,24 @@ test('More leads to previews of the three sizes for the selected place', async (
   ]);
 });
 
+test('the previews truncate no line at 320 pt', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 900 });
+  await openApp(page, {
+    town: 'Almería',
+    path: '/widget',
+    time: '2027-08-01T12:00:00Z',
+    settings: { language: 'ro' },
+  });
+  const lines = page.getByTestId(/^widget-(small|medium|large)$/).locator('[dir="auto"]');
+  await expect(lines.first()).toHaveText('Almería');
+  const truncatedLines = await lines.evaluateAll((elements) =>
+    elements
+      .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth)
+      .map(({ textContent }) => textContent),
+  );
+  expect(truncatedLines).toEqual([]);
+});
+
 for (const { platform, expectedStep } of [
   { platform: 'ios', expectedStep: 'Tap Edit, then Add Widget' },
   { platform: 'android', expectedStep: 'Tap Widgets and find Umbraline' },

@@ -12,6 +12,7 @@ import { useClockValue } from '../root/useClockValue';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
+import { useElementSize } from '../ui/useElementSize';
 import { WidgetView } from './WidgetView';
 
 function usePreviewTimeline(): WidgetTimeline {
@@ -30,11 +31,13 @@ export function WidgetPreviews() {
   const { t } = useFormatter();
   const styles = useStyles();
   const timeline = usePreviewTimeline();
+  const [{ width }, handleLayout] = useElementSize();
+  const maxWidth = width > 0 ? width - 2 * SPACING.sm : Infinity;
   return (
-    <Column gap="xl" style={styles.wallpaper}>
+    <Column gap="xl" style={styles.wallpaper} onLayout={handleLayout}>
       {WIDGET_SIZES.map((size) => (
         <Column key={size} align="center" gap="sm">
-          <WidgetView timeline={timeline} size={size} />
+          <WidgetView timeline={timeline} size={size} maxWidth={maxWidth} />
           <Column style={styles.caption}>
             <Text variant="bodyStrong" isCentered>
               {t(`widget.size.${size}.name`)}
@@ -51,7 +54,7 @@ export function WidgetPreviews() {
 
 const useStyles = createThemedStyles((colors) => ({
   wallpaper: {
-    paddingHorizontal: 6,
+    overflow: 'hidden',
     paddingVertical: SPACING.xl,
     borderRadius: RADII.card,
     backgroundColor: colors.line,

@@ -15,6 +15,12 @@ import { WidgetCountdown } from './WidgetCountdown';
 import { WidgetDrawingView } from './WidgetDrawingView';
 import { WidgetText } from './WidgetText';
 
+const FRAME_SIZES = {
+  small: { width: 158, height: 158 },
+  medium: { width: 329, height: 158 },
+  large: { width: 329, height: 344 },
+};
+
 /** `poster` is the large size when there are no contacts to list. */
 const DRAWING_SIZES = { small: 48, wide: 140, poster: 220 };
 
@@ -57,7 +63,7 @@ function Header({
           <WidgetText
             size={isSmall ? summary.smallNameSize : summary.wideNameSize}
             font="serif"
-            maxLines={summary.cityName.includes(' ') ? 2 : 1}
+            maxLines={/[ -]/.test(summary.cityName) ? 2 : 1}
             testID="widget-name"
           >
             {summary.cityName}
@@ -79,26 +85,41 @@ function Header({
   );
 }
 
+interface Props {
+  timeline: WidgetTimeline;
+  size: WidgetSize;
+  /** Every size is scaled down by the factor that fits the widest into this width. */
+  maxWidth?: number;
+}
+
 /** Draws the current entry of `timeline` as the home screen does. */
-export function WidgetView({ timeline, size }: { timeline: WidgetTimeline; size: WidgetSize }) {
+export function WidgetView({ timeline, size, maxWidth = Infinity }: Props) {
   const startMs = useClockValue((nowMs) => getCurrentEntry(timeline, nowMs).snapshot.startMs);
   const entry = getCurrentEntry(timeline, startMs);
   const hasContacts = size === 'large' && entry.summary.contacts.length > 0;
   const wideLayout = size === 'large' && !hasContacts ? 'poster' : 'wide';
+  const { width, height } = FRAME_SIZES[size];
+  const scale = Math.min(1, maxWidth / FRAME_SIZES.large.width);
   return (
-    <View style={[styles.widget, styles[size]]} testID={`widget-${size}`}>
-      <Sky />
-      <Header {...entry} layout={size === 'small' ? 'small' : wideLayout} />
-      {hasContacts && <WidgetContacts {...entry} />}
-    </View>
+    <Column
+      align="center"
+      justify="center"
+      style={{ width: width * scale, height: height * scale }}
+    >
+      <View
+        style={[styles.widget, { width, height, transform: [{ scale }] }]}
+        testID={`widget-${size}`}
+      >
+        <Sky />
+        <Header {...entry} layout={size === 'small' ? 'small' : wideLayout} />
+        {hasContacts && <WidgetContacts {...entry} />}
+      </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  widget: { maxWidth: '100%', overflow: 'hidden', borderRadius: 22 },
-  small: { width: 158, height: 158 },
-  medium: { width: 338, height: 158 },
-  large: { width: 338, height: 344 },
+  widget: { overflow: 'hidden', borderRadius: 22 },
   drawing: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   smallDrawing: { top: 4, right: 4 },
   wideDrawing: { top: 0, right: 0, bottom: 0 },

@@ -1,4 +1,5 @@
 /** Formats a widget state. The text names dates and clock times only, so it is true at any time. */
+import type { Place } from '../../database/place';
 import type { Milestone } from '../eclipse';
 import { joinDetails, type Formatter } from '../i18n/formatter';
 import type { Observation } from '../places/observation';
@@ -43,11 +44,16 @@ function describeTargetDate(formatter: Formatter, observation: Observation, targ
   };
 }
 
-function describeNextEvent(formatter: Formatter, { observation, countdown }: EventState) {
+function describeNextEvent(
+  formatter: Formatter,
+  { observation, countdown }: EventState,
+  passedPlace: Place,
+) {
   const { t, formatEventDate, formatPlaceName } = formatter;
+  const placeName = formatPlaceName(observation.place);
   return {
     phaseLabel: t('widget.nextEclipse'),
-    footnoteSuffix: formatSuffix(formatPlaceName(observation.place)),
+    footnoteSuffix: formatSuffix(placeName !== formatPlaceName(passedPlace) && placeName),
     ...(countdown.kind === 'counting'
       ? describeTargetDate(formatter, observation, countdown.target)
       : {
@@ -67,7 +73,7 @@ export function describeState(formatter: Formatter, state: WidgetState): Snapsho
       ...content,
       status: t('eclipse.passed'),
       statusSuffix: '',
-      ...describeNextEvent(formatter, next),
+      ...describeNextEvent(formatter, next, observation.place),
     };
   }
   switch (countdown.kind) {

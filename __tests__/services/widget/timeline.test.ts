@@ -149,6 +149,11 @@ describe('after the 2026 eclipse', () => {
     });
   });
 
+  test('does not repeat the place name when both events share it', () => {
+    const [snapshot] = buildTestTimeline(TARIFA, { eventOverride: '2026-08-12' }).snapshots;
+    expect(snapshot).toMatchObject({ phaseLabel: 'Next eclipse in', footnoteSuffix: '' });
+  });
+
   test('follows the next event on its final day although 2026 is selected', () => {
     expect(getEntry(overriddenTimeline, REFERENCE.c1! + MS_PER_MINUTE)).toMatchObject({
       summary: { cityName: 'Tarifa' },

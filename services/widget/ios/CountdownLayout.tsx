@@ -158,7 +158,7 @@ export function CountdownLayout(props: LayoutProps, environment: WidgetEnvironme
           {renderText(summary.cityName, [
             font({ size: nameSize, weight: 'medium', design: 'serif' }),
             foregroundStyle(colors.text),
-            lineLimit(summary.cityName.includes(' ') ? 2 : 1),
+            lineLimit(/[ -]/.test(summary.cityName) ? 2 : 1),
             minimumScaleFactor(0.7),
           ])}
           {renderText(status, getTextStyle(11, colors.accent, 'regular'))}
