@@ -5,14 +5,27 @@ import type { LocationFix, LocationService } from './location';
 
 const WATCH_INTERVAL_MS = 10_000;
 
+const FIX_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  // Android's "Location Accuracy" dialog puts the app in the background, so a caller that restarts
+  // on foregrounding would reopen it without end. Declining it also rejects a request GPS can serve.
+  mayShowUserSettingsDialog: false,
+};
+
+function readElevationM({
+  altitude,
+  altitudeAccuracy,
+}: Location.LocationObjectCoords): number | null {
+  // Android reports an unknown altitude as zero, and iOS with a negative altitudeAccuracy.
+  if (altitude === null || altitude === 0 || (altitudeAccuracy ?? 0) < 0) return null;
+  return altitude >= MIN_ELEVATION_M && altitude <= MAX_ELEVATION_M ? Math.round(altitude) : null;
+}
+
 function toLocationFix({ coords, timestamp }: Location.LocationObject): LocationFix {
-  const { altitude } = coords;
-  const isAltitudeValid =
-    altitude !== null && altitude >= MIN_ELEVATION_M && altitude <= MAX_ELEVATION_M;
   return {
     lat: coords.latitude,
     lon: coords.longitude,
-    elevationM: isAltitudeValid ? Math.round(altitude) : null,
+    elevationM: readElevationM(coords),
     // iOS reports an unknown accuracy as a negative value, and Android as zero.
     accuracyM: coords.accuracy !== null && coords.accuracy > 0 ? coords.accuracy : null,
     timeMs: timestamp,
@@ -22,15 +35,11 @@ function toLocationFix({ coords, timestamp }: Location.LocationObject): Location
 export const expoLocation: LocationService = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-  async getCurrentFix() {
-    return toLocationFix(
-      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
-    );
-  },
+  getCurrentFix: async () => toLocationFix(await Location.getCurrentPositionAsync(FIX_OPTIONS)),
   async watchFixes(listener) {
     const subscription = await Location.watchPositionAsync(
       // A zero distanceInterval keeps fixes fresh while the observer stands still.
-      { accuracy: Location.Accuracy.High, timeInterval: WATCH_INTERVAL_MS, distanceInterval: 0 },
+      { ...FIX_OPTIONS, timeInterval: WATCH_INTERVAL_MS, distanceInterval: 0 },
       (location) => listener(toLocationFix(location)),
     );
     return () => subscription.remove();
