@@ -15,17 +15,33 @@ export class RequestError extends Error {
   }
 }
 
-async function fetchText(
-  url: string,
-  signal?: AbortSignal,
-): Promise<{ status: number; text: string }> {
+interface TextResponse {
+  status: number;
+  text: string;
+}
+
+async function readResponse(url: string, signal: AbortSignal): Promise<TextResponse> {
+  const response = await fetch(url, { signal, credentials: 'omit' });
+  return { status: response.status, text: await response.text() };
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('Request aborted')));
+  });
+}
+
+async function fetchText(url: string, signal?: AbortSignal): Promise<TextResponse> {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
   signal?.addEventListener('abort', abortRequest);
   try {
-    const response = await fetch(url, { signal: controller.signal, credentials: 'omit' });
-    return { status: response.status, text: await response.text() };
+    // On Android, Expo's Response.text() never settles after an abort or a dropped connection.
+    return await Promise.race([
+      readResponse(url, controller.signal),
+      rejectOnAbort(controller.signal),
+    ]);
   } catch (error) {
     throw new RequestError(
       controller.signal.aborted ? 'timeout' : 'offline',
