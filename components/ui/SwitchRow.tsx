@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { THEMES } from '../../constants/theme';
 import { ListRow } from './ListRow';
@@ -20,10 +20,12 @@ export function SwitchRow({ value, onChange, ...rowProps }: Props) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           hitSlop={12}
+          style={styles.control}
           trackColor={{ false: THEMES.daylight.muted, true: colors.accent }}
           thumbColor={THEMES.daylight.card}
           // react-native-web ignores thumbColor while the switch is on.
@@ -33,3 +35,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS, Switch defaults to `alignSelf: 'flex-start'`.
+  control: { alignSelf: 'center' },
+});
