@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RADII, SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -11,9 +11,17 @@ interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Fills the width of a column. In a row, Yoga would leave no width for the siblings. */
+  isFullWidth?: boolean;
 }
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isFullWidth,
+}: Props<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -25,7 +33,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isFullWidth && styles.growingSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
@@ -52,9 +60,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
-  segment: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  segment: { flexShrink: 1, padding: SPACING.xs },
+  growingSegment: { flexGrow: 1 },
   thumb: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE - 2 * SPACING.xs,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,

@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -17,7 +18,7 @@ export function StatGrid({ stats }: { stats: Stat[] }) {
   return (
     <Row isWrapping gap="md" align="flex-start">
       {pairs.map((pair, index) => (
-        <Row key={index} gap="md" align="flex-start" style={styles.cell}>
+        <Row key={index} gap="md" align="flex-start" justify="space-between" style={styles.cell}>
           {pair.map(({ value, label, testID }) => (
             <Column key={label} accessible style={styles.stat} testID={testID}>
               <Text variant="figure">{value}</Text>
@@ -26,6 +27,7 @@ export function StatGrid({ stats }: { stats: Stat[] }) {
               </Text>
             </Column>
           ))}
+          <View style={styles.spacer} />
         </Row>
       ))}
     </Row>
@@ -34,5 +36,7 @@ export function StatGrid({ stats }: { stats: Stat[] }) {
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexShrink: 1 },
-  stat: { flexGrow: 1, flexShrink: 1 },
+  // With flexGrow, Yoga would size each pair to the whole row, so `spacer` spreads the stats.
+  stat: { flexShrink: 1 },
+  spacer: { marginLeft: -SPACING.md },
 });
