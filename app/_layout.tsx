@@ -5,9 +5,9 @@ import { EclipseDayProvider } from '../components/eclipseDay/EclipseDayProvider'
 import { useOptionalSelection } from '../components/plans/useSelection';
 import { NotificationTapHandler } from '../components/reminders/NotificationTapHandler';
 import { ReminderSyncProvider } from '../components/reminders/ReminderSyncProvider';
+import { NavigationThemeProvider } from '../components/root/NavigationThemeProvider';
 import { StorageBanner } from '../components/root/StorageBanner';
 import { useAppFonts } from '../components/root/useAppFonts';
-import { useColors } from '../components/ui/theme';
 import { ToastProvider } from '../components/ui/Toast';
 import { useWidgetSync } from '../components/widget/useWidgetSync';
 
@@ -16,7 +16,6 @@ export { ErrorScreen as ErrorBoundary } from '../components/root/ErrorScreen';
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
-  const colors = useColors();
   const areFontsReady = useAppFonts();
   const isOnboarded = useOptionalSelection() !== null;
   useWidgetSync();
@@ -31,21 +30,20 @@ export default function RootLayout() {
       <ReminderSyncProvider>
         <StorageBanner />
         <EclipseDayProvider>
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              contentStyle: { backgroundColor: colors.background },
-            }}
-          >
-            <Stack.Protected guard={isOnboarded} redirectTo="/onboarding">
-              <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="horizon" />
-              <Stack.Screen name="reminders" />
-            </Stack.Protected>
-            <Stack.Protected guard={!isOnboarded} redirectTo="/">
-              <Stack.Screen name="onboarding" />
-            </Stack.Protected>
-          </Stack>
+          <NavigationThemeProvider>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Protected guard={isOnboarded} redirectTo="/onboarding">
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen name="horizon" />
+                <Stack.Screen name="reminders" />
+              </Stack.Protected>
+              <Stack.Protected guard={!isOnboarded} redirectTo="/">
+                <Stack.Screen name="onboarding" />
+              </Stack.Protected>
+              {/* From iOS 26 a swipe anywhere goes back, which would compete with panning. */}
+              <Stack.Screen name="map" options={{ fullScreenGestureEnabled: false }} />
+            </Stack>
+          </NavigationThemeProvider>
         </EclipseDayProvider>
         {isOnboarded && <NotificationTapHandler />}
       </ReminderSyncProvider>
