@@ -1,4 +1,5 @@
 import { expect, setClock, setDevState, test } from './support/app';
+import { setAppVisibility } from './support/sky';
 import { getRequestCount, openWeather } from './support/weather';
 
 test('acceptance 7: offline, the cached strip shows with its age', async ({ page }) => {
@@ -58,12 +59,8 @@ test('returning to the foreground retries a failed request', async ({ page }) =>
   await openWeather(page, { dev: { network: { mode: 'failing' } } });
   await expect(page.getByText('Weather unavailable offline')).toBeVisible();
   await setDevState(page, 'network', { mode: 'fine' });
-  for (const value of ['hidden', 'visible']) {
-    await page.evaluate((state) => {
-      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, value);
-  }
+  await setAppVisibility(page, 'hidden');
+  await setAppVisibility(page, 'visible');
   await expect(page.getByTestId('hourly-strip')).toBeVisible();
 });
 

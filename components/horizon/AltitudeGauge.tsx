@@ -10,6 +10,7 @@ import { useColors } from '../ui/theme';
 const TICK_COUNT = 15;
 const TICKS_PER_LABEL = 5;
 const BADGE = { width: 40, height: 22, margin: 16 };
+export const GAUGE_WIDTH = BADGE.margin + BADGE.width;
 const TEXT_BASELINE_OFFSET = 4.5;
 
 /** The altitude scale along the window's right edge, with the target's altitude marked. */
@@ -24,7 +25,7 @@ export function AltitudeGauge({
   const { formatDegrees } = useFormatter();
   const { width, horizonY, maxAltitudeDeg } = projection;
   const targetY = projectAltitude(projection, altitudeDeg);
-  const badgeX = width - BADGE.margin - BADGE.width;
+  const badgeX = width - GAUGE_WIDTH;
   return (
     <Svg width={width} height={horizonY + BADGE.height} style={StyleSheet.absoluteFill}>
       {Array.from({ length: TICK_COUNT }, (_, index) => {

@@ -3,6 +3,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { projectAltitude, type SkyProjection } from '../../services/horizon/skyWindow';
 import { createThemedStyles } from '../ui/theme';
+import { GAUGE_WIDTH } from './AltitudeGauge';
 import type { AnimatedAim } from './useCompass';
 
 const THICKNESS = 2;
@@ -34,8 +35,8 @@ const useStyles = createThemedStyles((colors) => ({
   line: {
     position: 'absolute',
     top: -THICKNESS / 2,
-    left: '-10%',
-    right: '-10%',
+    left: GAUGE_WIDTH,
+    right: GAUGE_WIDTH,
     flexDirection: 'row',
     gap: 56,
   },

@@ -50,7 +50,8 @@ export function HourlyCard({ observation, circumstances, outlook }: Props) {
         {markers.map(({ id, timeMs }) => (
           <Column key={id} accessible isFlexible align="center">
             <Text
-              variant="bodyStrong"
+              variant="captionStrong"
+              maxFontSizeMultiplier={1.3}
               color={id === circumstances.visiblePeak.id ? 'accent' : 'text'}
             >
               {formatTime(timeMs, utcOffsetMin)}

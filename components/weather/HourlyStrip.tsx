@@ -35,6 +35,14 @@ export function HourlyStrip({ observation, circumstances, hours, markers }: Prop
   const spokenLabel = hours
     .map((hour) => `${formatHour(hour.timeMs)} ${formatOptionalPercent(hour.cloudTotalPct)}`)
     .join(', ');
+
+  /** Moves a glyph outwards where it would overlap the glyph of the peak. */
+  function getGlyphX({ timeMs }: Milestone): number {
+    const peakX = getX(circumstances.visiblePeak.timeMs);
+    const offsetX = getX(timeMs) - peakX;
+    return peakX + Math.sign(offsetX) * Math.max(Math.abs(offsetX), GLYPH_SIZE);
+  }
+
   return (
     <Column
       accessible
@@ -47,7 +55,7 @@ export function HourlyStrip({ observation, circumstances, hours, markers }: Prop
         {markers.map((milestone) => (
           <View
             key={milestone.id}
-            style={[styles.glyph, { left: getX(milestone.timeMs) - GLYPH_SIZE / 2 }]}
+            style={[styles.glyph, { left: getGlyphX(milestone) - GLYPH_SIZE / 2 }]}
           >
             <MilestoneGlyph observation={observation} milestone={milestone} />
           </View>

@@ -75,11 +75,11 @@ export const horizon = defineTranslations({
     },
     height: {
       fists_one:
-        'El Sol estará a cerca de {{amount}} puño sobre el horizonte, con el brazo extendido.',
+        'El Sol estará más o menos a {{amount}} puño sobre el horizonte, con el brazo extendido.',
       fists_other:
         'El Sol estará a unos {{amount}} puños sobre el horizonte, con el brazo extendido.',
       fingers_one:
-        'El Sol estará a cerca de {{amount}} dedo sobre el horizonte, con el brazo extendido.',
+        'El Sol estará más o menos a {{amount}} dedo sobre el horizonte, con el brazo extendido.',
       fingers_other:
         'El Sol estará a unos {{amount}} dedos sobre el horizonte, con el brazo extendido.',
       onHorizon: 'El Sol estará en el horizonte cuando lo veas más eclipsado.',

@@ -141,7 +141,7 @@ export const reminders = defineTranslations({
     },
     failed: {
       title: 'Há lembretes por agendar',
-      body: 'O telemóvel não os aceitou. As suas escolhas ficam guardadas e a Umbraline continua a tentar enquanto estiver aberta.',
+      body: 'O telemóvel não os aceitou. As suas escolhas ficam guardadas e o Umbraline continua a tentar enquanto estiver aberto.',
     },
     notification: {
       c1: 'Primeiro contacto: {{time}}',
