@@ -97,6 +97,11 @@ test('Live follows a phone in Seville although Tarifa is selected', async ({ pag
   await expect(page.getByRole('heading', { name: 'Near Seville' })).toBeVisible();
 });
 
+test('Live offers the position without scrolling', async ({ page }) => {
+  await openSky(page, TARIFA, C2_MS - 60_000);
+  await expect(page.getByRole('button', { name: 'Use my position' })).toBeInViewport({ ratio: 1 });
+});
+
 test('with location denied, Live says only that totality is due', async ({ page }) => {
   await openSky(page, TARIFA, C2_MS + 8000, {
     settings: { cuesEnabled: true },
@@ -118,9 +123,41 @@ for (const [name, dev] of [
   }) => {
     await enterTotality(page, { dev });
     await expectLastCue(page, TOTALITY_DUE);
-    await expect(page.getByText('The voice will keep your glasses on')).toBeVisible();
+    await expect(page.getByText('The voice cannot confirm totality')).toBeVisible();
   });
 }
+
+test('with glasses off, the countdown ends at "glasses on" instead of C3', async ({ page }) => {
+  await enterTotality(page);
+  await setClock(page, C3_MS - 20_000, 0);
+  await expect(page.getByTestId('sky-countdown')).toHaveText(/^Glasses back on in0:0[1-8]$/);
+});
+
+test('without a position, the countdown does not state that totality has begun', async ({
+  page,
+}) => {
+  await openSky(page, TARIFA, C3_MS - 60_000);
+  await expect(page.getByTestId('sky-countdown')).toContainText('Totality is due to end in');
+});
+
+test('cues enabled weeks before renew an expired location permission on the day', async ({
+  page,
+}) => {
+  await openSky(page, TARIFA, Date.parse('2027-07-10'), {
+    path: '/',
+    settings: { cuesEnabled: true },
+    dev: { permissions: { notifications: 'granted', exactAlarms: 'granted' } },
+  });
+  const getPermissions = () => getDevState(page, 'permissions');
+  expect(await getPermissions()).toMatchObject({ location: 'undetermined' });
+  await setClock(page, C2_MS - 8000, 0);
+  await expect.poll(getPermissions).toMatchObject({ location: 'granted' });
+  await expect
+    .poll(() => getDevState(page, 'notifications'))
+    .toMatchObject({ scheduled: [{ title: GLASSES_ON }] });
+  await setClock(page, C2_MS + 8000, 0);
+  await expectLastCue(page, GLASSES_OFF);
+});
 
 test('Live follows the 2027 eclipse on its day although 2026 is selected', async ({ page }) => {
   await enterTotality(page, { event: '2026-08-12' });

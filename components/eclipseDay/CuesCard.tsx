@@ -19,7 +19,7 @@ export interface RehearsalOffer {
   onStart: () => void;
 }
 
-/** The cue switch and the rehearsal, below any notice of what prevents "glasses off". */
+/** The cue switch and the rehearsal, below their notices. On the day, Live shows PositionNotice. */
 export function CuesCard({ rehearsal }: { rehearsal: RehearsalOffer | null }) {
   const { t } = useTranslation();
   const { setCuesEnabled } = useCueSetup();
@@ -29,7 +29,7 @@ export function CuesCard({ rehearsal }: { rehearsal: RehearsalOffer | null }) {
   const disabledDetail = isGlassesOnPending ? 'cues.detail.pending' : 'cues.detail.disabled';
   return (
     <>
-      {(live !== null || cuesEnabled) && <PositionNotice />}
+      {cuesEnabled && live === null && <PositionNotice />}
       {cuesEnabled && <BackupNotice />}
       <Card padding="list">
         <SwitchRow

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -45,6 +45,15 @@ export function EclipseDayProvider({ children }: { children: ReactNode }) {
   useKeepAwake('eclipseDay', shouldKeepAwake);
 
   const tracking = usePositionTracking(session, isSkyActive || areCuesActive);
+
+  // A one-time location permission, given when the cues were enabled, has expired by the day.
+  const renewLocationPermission = useEffectEvent(() => {
+    if (areCuesActive) void tracking.requestLocation();
+  });
+  useEffect(() => {
+    if (isEclipseDay) renewLocationPermission();
+  }, [isEclipseDay]);
+
   const context = useMemo(() => ({ session, ...tracking }), [session, tracking]);
   return <EclipseDayContext value={context}>{children}</EclipseDayContext>;
 }

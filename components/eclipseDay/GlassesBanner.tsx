@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { GLASSES_BANNER_COLORS } from '../../constants/skyScene';
 import { RADII, SPACING } from '../../constants/theme';
-import { getGlassesOffWindow } from '../../services/eclipseDay/glasses';
 import type { LiveState } from '../../services/eclipseDay/liveState';
 import { clamp } from '../../services/math/clamp';
 import { useFormatter } from '../root/LocaleProvider';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { useElementSize } from '../ui/useElementSize';
-import { useSessionState } from './eclipseDayContext';
+import { useGlassesOffEndMs } from './useGlassesOffEndMs';
 import { useTimerText } from './useTimerText';
 
 /** Keeps the longest translation on one line at 130% text size. */
@@ -65,16 +64,9 @@ function GlassesOffBanner({ endMs }: { endMs: number }) {
 
 export function GlassesBanner({ live: { glasses, observation } }: { live: LiveState }) {
   const { t, formatPlaceName } = useFormatter();
-  const { isForeground } = useSessionState();
-  if (glasses === 'off') {
-    const offWindow = getGlassesOffWindow(observation.circumstances);
-    // The system shows the last frame in the app switcher and on return, possibly after totality.
-    return offWindow && isForeground ? (
-      <GlassesOffBanner endMs={offWindow.endMs} />
-    ) : (
-      <Banner state="on" detail={t('safety.summary.glasses.title')} />
-    );
-  }
+  const offEndMs = useGlassesOffEndMs();
+  if (offEndMs !== null) return <GlassesOffBanner endMs={offEndMs} />;
+  if (glasses === 'off') return <Banner state="on" detail={t('safety.summary.glasses.title')} />;
   const place = formatPlaceName(observation.place);
   return <Banner state="on" detail={t(`glasses.reason.${glasses}`, { place })} />;
 }

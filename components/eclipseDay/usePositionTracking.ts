@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { PermissionState } from '../../services/device/permission';
+import { watchFreshFixes } from '../../services/eclipseDay/fixWatch';
 import type { EclipseDaySession } from '../../services/eclipseDay/session';
 import { useServices } from '../root/appContext';
 
@@ -18,7 +19,7 @@ export function usePositionTracking(
   session: EclipseDaySession,
   isEnabled: boolean,
 ): PositionTracking {
-  const { location } = useServices();
+  const { clock, location } = useServices();
   const [requestCount, setRequestCount] = useState(0);
   const isFixStale = useStore(session.store, ({ live }) => live?.fixStatus === 'stale');
   const { data: locationPermission, refetch } = useQuery({
@@ -35,9 +36,11 @@ export function usePositionTracking(
   useEffect(() => {
     if (!isEnabled || locationPermission !== 'granted') return;
     // A rejected watch leaves the session without a fix, which Live reports with a retry button.
-    const watch = location.watchFixes((fix) => session.receiveFix(fix)).catch(() => null);
+    const watch = watchFreshFixes(location, clock, (fix) => session.receiveFix(fix)).catch(
+      () => null,
+    );
     return () => void watch.then((unsubscribe) => unsubscribe?.());
-  }, [isEnabled, isFixStale, location, locationPermission, requestCount, session]);
+  }, [clock, isEnabled, isFixStale, location, locationPermission, requestCount, session]);
 
   return useMemo(
     () => ({

@@ -7,6 +7,8 @@ import { getStage } from '../../services/sky/stage';
 import { ContactTable } from '../eclipse/ContactTable';
 import { EdgeNotice } from '../eclipse/EdgeNotice';
 import { GlassesBanner } from '../eclipseDay/GlassesBanner';
+import { PositionNotice } from '../eclipseDay/PositionNotice';
+import { useGlassesOffEndMs } from '../eclipseDay/useGlassesOffEndMs';
 import { useEventId } from '../plans/useSelection';
 import { useDatabase } from '../root/appContext';
 import { useFormatter } from '../root/LocaleProvider';
@@ -49,6 +51,21 @@ interface Props extends SkyViewProps {
   target: Milestone;
 }
 
+function LiveCountdown({ live, target }: Pick<Props, 'live' | 'target'>) {
+  const { t } = useFormatter();
+  const offEndMs = useGlassesOffEndMs();
+  // With glasses off, the largest figure on screen must never count past "glasses on".
+  if (offEndMs !== null && offEndMs < target.timeMs) {
+    return <PhaseCountdown label={t('sky.countdownTo.glassesOn')} targetMs={offEndMs} />;
+  }
+  const isUncertain = live.fixStatus !== 'trusted' || live.glasses === 'edge';
+  const label =
+    isUncertain && (target.id === 'c2' || target.id === 'c3')
+      ? t(`sky.countdownTo.${target.id}`)
+      : t(`eclipse.countdownTo.${target.id}`);
+  return <PhaseCountdown label={label} targetMs={target.timeMs} />;
+}
+
 /** Live on the day, until the last visible milestone. */
 export function EclipseDayView({ layout, observation, footer, live, target }: Props) {
   const { t } = useFormatter();
@@ -56,8 +73,9 @@ export function EclipseDayView({ layout, observation, footer, live, target }: Pr
   const samples = useSkySamples(observation);
   const timeMs = useAnimatedClock(samples);
   const stage = useClockValue((nowMs) => getStage(place, circumstances, nowMs));
+  const offEndMs = useGlassesOffEndMs();
   // Describing the corona invites a look with the naked eye.
-  const isHintSafe = stage !== 'totality' || live.glasses === 'off';
+  const isHintSafe = stage !== 'totality' || offEndMs !== null;
   return (
     <>
       <SceneFrame layout={layout} caption={getLiveCaption(t, live)} label={t('sky.scene')}>
@@ -69,16 +87,17 @@ export function EclipseDayView({ layout, observation, footer, live, target }: Pr
       </SceneFrame>
       <SkyPanel pinned={<GlassesBanner live={live} />}>
         <Column>
-          <PhaseCountdown label={t(`eclipse.countdownTo.${target.id}`)} targetMs={target.timeMs} />
+          <LiveCountdown live={live} target={target} />
           <TimelineTrack
             circumstances={circumstances}
             timeline={samples.timeline}
             timeMs={timeMs}
           />
-          <Text isCentered testID="sky-hint">
-            {t(isHintSafe ? `skyStages.${stage}.hint` : 'safety.summary.sky.body')}
-          </Text>
         </Column>
+        <PositionNotice />
+        <Text isCentered testID="sky-hint">
+          {t(isHintSafe ? `skyStages.${stage}.hint` : 'safety.summary.sky.body')}
+        </Text>
         <EdgeNotice observation={observation} />
         <OtherEventNotice todaysEventId={eventId} />
         {footer}

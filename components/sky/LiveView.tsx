@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { LiveState } from '../../services/eclipseDay/liveState';
 import { ContactTable } from '../eclipse/ContactTable';
 import { useCountdownTarget } from '../eclipse/useCountdown';
+import { PositionNotice } from '../eclipseDay/PositionNotice';
 import { HomeCountdown } from '../home/HomeCountdown';
 import { useFormatter } from '../root/LocaleProvider';
 import { Button } from '../ui/Button';
@@ -70,6 +71,7 @@ export function LiveView({ live, onOpenPreview, ...viewProps }: Props) {
           label={t(hasPassed ? 'sky.replay' : 'sky.openPreview')}
           onPress={onOpenPreview}
         />
+        {live && <PositionNotice />}
         {(live !== null || !hasPassed) && footer}
         {hasPassed && <ContactTable observation={observation} />}
       </SkyPanel>

@@ -18,8 +18,6 @@ import { usePreviewPlayback } from './usePreviewPlayback';
 import { useSkySamples } from './useSkySamples';
 import type { SkyViewProps } from './viewProps';
 
-const MIN_REGULAR_WIDTH = 360;
-
 interface Props extends SkyViewProps {
   /** Given while the real eclipse is in progress. */
   onOpenLive?: () => void;
@@ -33,7 +31,7 @@ export function PreviewView({ layout, observation, footer, onOpenLive }: Props) 
     getPreviewStartMs(observation.circumstances),
   );
   const text = t('sky.caption.preview', { date: formatEventDate(observation.eventId, 'short') });
-  const isNarrow = layout.width < MIN_REGULAR_WIDTH;
+  const { isNarrow } = layout;
   return (
     <>
       <SceneFrame

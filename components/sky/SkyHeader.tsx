@@ -14,24 +14,26 @@ const MODES = ['live', 'preview'] as const;
 
 interface Props extends Pick<ViewProps, 'onLayout'> {
   place: Place;
+  isNarrow: boolean;
   mode: SkyMode;
   onChangeMode: (mode: SkyMode) => void;
 }
 
 /** Floats over the top of the scene. A rehearsal is shown as Preview, never as Live. */
-export function SkyHeader({ place, mode, onChangeMode, onLayout }: Props) {
+export function SkyHeader({ place, isNarrow, mode, onChangeMode, onLayout }: Props) {
   const { t, formatPlaceName } = useFormatter();
   const insets = useSafeAreaInsets();
   return (
     <ThemeContext value="night">
       <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top }]}>
-        <Row gap="sm" style={styles.row}>
+        <Row gap="xs" style={[styles.row, isNarrow && styles.narrowRow]}>
           <Text
             variant="heading"
             role="heading"
-            numberOfLines={2}
+            numberOfLines={isNarrow ? 3 : 2}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.3}
-            style={styles.title}
+            style={[styles.title, isNarrow && styles.narrowTitle]}
           >
             {formatPlaceName(place)}
           </Text>
@@ -55,5 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },
-  title: { flex: 1 },
+  narrowRow: { paddingRight: SPACING.sm },
+  title: { flex: 1, minWidth: 0 },
+  narrowTitle: { fontSize: 13, lineHeight: 15 },
 });

@@ -80,6 +80,7 @@ export function SkyScreen() {
       <Column isFlexible onLayout={handleScreenLayout} testID="sky-content">
         <SkyHeader
           place={observation.place}
+          isNarrow={screenSize.width > 0 && layout.isNarrow}
           mode={mode}
           onChangeMode={setMode}
           onLayout={handleHeaderLayout}

@@ -28,9 +28,9 @@ export const glasses = defineTranslations({
       },
     },
     backup: {
-      title: 'The voice will keep your glasses on',
+      title: 'The voice cannot confirm totality',
       notPermitted:
-        'It confirms totality only when an alert can mark the end, even with the phone locked. Allow notifications and, on Android, alarms.',
+        'It needs an alert that marks the end, even with the phone locked. Allow notifications and, on Android, alarms.',
       failed:
         'This phone could not schedule the alert for the end of totality. Umbraline keeps trying.',
       allow: 'Allow the alert',
@@ -63,9 +63,9 @@ export const glasses = defineTranslations({
       },
     },
     backup: {
-      title: 'La voz no te dirá que te quites las gafas',
+      title: 'La voz no puede confirmar la totalidad',
       notPermitted:
-        'Solo confirma la totalidad si una alerta puede marcar el final con el teléfono bloqueado. Permite las notificaciones y, en Android, las alarmas.',
+        'Necesita una alerta que marque el final, incluso con el teléfono bloqueado. Permite las notificaciones y, en Android, las alarmas.',
       failed:
         'El teléfono no ha podido programar la alerta del fin de la totalidad. Umbraline sigue intentándolo.',
       allow: 'Permitir la alerta',
@@ -98,9 +98,9 @@ export const glasses = defineTranslations({
       },
     },
     backup: {
-      title: 'A voz não lhe dirá para tirar os óculos',
+      title: 'A voz não pode confirmar a totalidade',
       notPermitted:
-        'Só confirma a totalidade se um alerta puder assinalar o fim com o telemóvel bloqueado. Permita as notificações e, no Android, os alarmes.',
+        'Precisa de um alerta que assinale o fim, mesmo com o telemóvel bloqueado. Permita as notificações e, no Android, os alarmes.',
       failed:
         'O telemóvel não conseguiu agendar o alerta do fim da totalidade. O Umbraline continua a tentar.',
       allow: 'Permitir o alerta',
@@ -133,9 +133,9 @@ export const glasses = defineTranslations({
       },
     },
     backup: {
-      title: 'Vocea nu îți va spune să scoți ochelarii',
+      title: 'Vocea nu poate confirma totalitatea',
       notPermitted:
-        'Confirmă totalitatea doar dacă o alertă poate anunța sfârșitul cu telefonul blocat. Permite notificările și, pe Android, alarmele.',
+        'Are nevoie de o alertă care să anunțe sfârșitul, chiar și cu telefonul blocat. Permite notificările și, pe Android, alarmele.',
       failed:
         'Telefonul nu a putut programa alerta pentru sfârșitul totalității. Umbraline încearcă în continuare.',
       allow: 'Permite alerta',

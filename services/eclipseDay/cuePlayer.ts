@@ -13,6 +13,7 @@ export type CueServices = Pick<AppServices, 'speech' | 'vibration' | 'notificati
 export function createCuePlayer(services: CueServices, { settings, cueState }: Database) {
   const tracker = createCueTracker<CueId>();
   const backup = createBackupNotification(services.notifications);
+  let wereGlassesOff = false;
 
   function announceCue(id: CueId | 'glassesOff', live: LiveState | null): void {
     const { t, language, formatPlaceName } = createFormatter(settings.getState());
@@ -27,16 +28,22 @@ export function createCuePlayer(services: CueServices, { settings, cueState }: D
 
   function syncBackup(live: LiveState | null, nowMs: number): BackupStatus {
     const { cuesEnabled, language } = settings.getState();
-    const isRequired =
-      live?.fixStatus === 'trusted' && (cuesEnabled || cueState.getState().isGlassesOnPending);
-    const offWindow = isRequired ? getGlassesOffWindow(live.observation.circumstances) : null;
+    const isRequired = live?.fixStatus === 'trusted' && (cuesEnabled || live.glasses === 'off');
+    const offWindow = isRequired
+      ? getGlassesOffWindow(live.observation.circumstances, live.excessLagMs)
+      : null;
     return backup.syncSchedule(offWindow, language, nowMs);
   }
 
   function takeDueCue(live: LiveState, backupStatus: BackupStatus, nowMs: number): CueId | null {
-    const cues = listCues(live.observation.circumstances, live.fixStatus === 'trusted');
-    // The wording of the totality cue depends on the outcome of scheduling, so it waits for it.
-    const readyCues = cues.filter(({ id }) => id !== 'totality' || backupStatus !== 'scheduling');
+    const { observation, fixStatus, glasses, excessLagMs } = live;
+    const cues = listCues(observation.circumstances, fixStatus === 'trusted', excessLagMs);
+    const readyCues = cues.filter(({ id }) => {
+      // These imply that glasses are off, so they must not follow "glasses on".
+      if (id === 'totalMaximum' || id === 'warning') return glasses === 'off';
+      // The wording of the totality cue depends on the outcome of scheduling, so it waits for it.
+      return id !== 'totality' || backupStatus !== 'scheduling';
+    });
     return tracker.takeDueCue(readyCues, nowMs);
   }
 
@@ -59,7 +66,11 @@ export function createCuePlayer(services: CueServices, { settings, cueState }: D
         announceCue(canSayGlassesOff ? 'glassesOff' : 'totality', live);
       } else if (dueId) {
         announceCue(dueId, live);
+      } else if (wereGlassesOff && !areGlassesOff) {
+        // With cues disabled, an observer who read "Glasses off" is no longer watching the screen.
+        services.vibration.vibrate(getVibrationPattern('glassesOn'));
       }
+      wereGlassesOff = areGlassesOff;
       return backupStatus;
     },
   };

@@ -83,26 +83,30 @@ function listBoundaryCues({ milestones }: VisibleCircumstances): Cue[] {
 }
 
 /** An edge place gets this cue too, for an observer who removed their glasses unprompted. */
-function createGlassesOnCue(circumstances: TotalCircumstances): Cue {
-  const { max, c3, c4 } = circumstances;
-  const timeMs =
-    getGlassesOffWindow(circumstances)?.endMs ??
-    Math.max(c3 - GLASSES_ON_LEAD_MS, max + CUE_SLOT_MS);
+function createGlassesOnCue(
+  { max, c3, c4 }: TotalCircumstances,
+  offWindow: TimeWindow | null,
+): Cue {
+  const timeMs = offWindow?.endMs ?? Math.max(c3 - GLASSES_ON_LEAD_MS, max + CUE_SLOT_MS);
   return { id: 'glassesOn', timeMs, expiryMs: c4 };
 }
 
 /** In chronological order. `isConfirmed` is true when `circumstances` are those of a trusted fix. */
-export function listCues(circumstances: Circumstances, isConfirmed: boolean): Cue[] {
+export function listCues(
+  circumstances: Circumstances,
+  isConfirmed: boolean,
+  excessLagMs = 0,
+): Cue[] {
   if (circumstances.status === 'none') return [];
   const isTotal = circumstances.status === 'total';
-  const offWindow = getGlassesOffWindow(circumstances);
+  const offWindow = getGlassesOffWindow(circumstances, excessLagMs);
   const peakCues =
     isTotal && offWindow
       ? listTotalityCues(circumstances, offWindow, isConfirmed)
       : listMaximumCues(circumstances);
   const mainCues = [
     ...peakCues.filter(({ timeMs }) => isSunUpAt(circumstances, timeMs)),
-    ...(isTotal ? [createGlassesOnCue(circumstances)] : []),
+    ...(isTotal ? [createGlassesOnCue(circumstances, offWindow)] : []),
   ];
   // A boundary cue is omitted where it would interrupt a main cue.
   const boundaryCues = listBoundaryCues(circumstances).filter(({ timeMs }) =>

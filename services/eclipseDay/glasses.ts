@@ -6,12 +6,18 @@ import type { Circumstances, TimeWindow } from '../eclipse';
 export type GlassesState =
   'off' | 'beforeTotality' | 'afterTotality' | 'unconfirmed' | 'edge' | 'partial';
 
-/** The sure window less its margins. Null at partial and edge places. */
-export function getGlassesOffWindow({ sureWindow }: Circumstances): TimeWindow | null {
+/**
+ * The sure window less its margins. Null at partial and edge places. `excessLagMs` moves only the
+ * end, so that the window is safe whether the device clock or the fix has the right time.
+ */
+export function getGlassesOffWindow(
+  { sureWindow }: Circumstances,
+  excessLagMs = 0,
+): TimeWindow | null {
   return (
     sureWindow && {
       startMs: sureWindow.startMs + GLASSES_OFF_DELAY_MS,
-      endMs: sureWindow.endMs - GLASSES_ON_LEAD_MS,
+      endMs: sureWindow.endMs - GLASSES_ON_LEAD_MS - excessLagMs,
     }
   );
 }
@@ -21,8 +27,9 @@ export function getGlassesState(
   circumstances: Circumstances,
   isConfirmed: boolean,
   nowMs: number,
+  excessLagMs: number,
 ): GlassesState {
-  const offWindow = getGlassesOffWindow(circumstances);
+  const offWindow = getGlassesOffWindow(circumstances, excessLagMs);
   if (!offWindow) return circumstances.isAtEdge ? 'edge' : 'partial';
   if (nowMs >= offWindow.endMs) return 'afterTotality';
   if (!isConfirmed) return 'unconfirmed';

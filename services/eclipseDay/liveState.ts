@@ -5,13 +5,15 @@ import { getEventEndMs, type Circumstances } from '../eclipse';
 import { getObservation, type Observation } from '../places/observation';
 import { getSelectedPlace } from '../plans/selection';
 import { getGlassesState, type GlassesState } from './glasses';
-import { getFixStatus, type FixStatus, type Position } from './position';
+import { getExcessLagMs, getFixStatus, type FixStatus, type Position } from './position';
 
 export interface LiveState {
   /** Today's event, at the device's position if `fixStatus` is trusted, else at the selected place. */
   observation: Observation;
   fixStatus: FixStatus;
   glasses: GlassesState;
+  /** How much earlier glasses go on because the device clock is slow. */
+  excessLagMs: number;
   /** True from C1 to C4. */
   isInProgress: boolean;
 }
@@ -39,10 +41,12 @@ export function getLiveState(
   if (!place) return null;
 
   const observation = getObservation(eventId, place);
+  const excessLagMs = getExcessLagMs(position, nowMs);
   return {
     observation,
     fixStatus,
-    glasses: getGlassesState(observation.circumstances, isConfirmed, nowMs),
+    glasses: getGlassesState(observation.circumstances, isConfirmed, nowMs, excessLagMs),
+    excessLagMs,
     isInProgress: isEclipseInProgress(observation.circumstances, nowMs),
   };
 }

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
+import type { EventId } from '../../../constants/eclipses';
 import { localCircumstances, type Observer } from '../../../services/eclipse';
 import { listCues } from '../../../services/eclipseDay/cueSchedule';
 import { getGlassesOffWindow } from '../../../services/eclipseDay/glasses';
-import { getDestination } from '../../../services/geo/sphere';
+import { getDestination, getDistanceKm } from '../../../services/geo/sphere';
 import {
   createUniformArbitrary,
   eventIdArbitrary,
@@ -18,6 +19,25 @@ const POINTS_NEAR_PATH = REFERENCE_POINTS.filter(
     status === 'total' || (status === 'partial' && (edgeKm ?? -Infinity) > -30),
 );
 
+interface AccurateFix extends Observer {
+  timeMs: number;
+  /** How far the fix was dated ahead of the clock on arrival. */
+  clockLagMs: number;
+}
+
+/** True when `fix` is recent and inside its sure window by both the clock's time and its own. */
+function isInsideSureWindow(eventId: EventId, fix: AccurateFix, nowMs: number): boolean {
+  const { sureWindow } = localCircumstances(eventId, fix);
+  const latestTimeMs = Math.max(nowMs, nowMs + fix.clockLagMs, fix.timeMs);
+  return (
+    sureWindow !== null &&
+    nowMs - fix.timeMs < 600_000 &&
+    nowMs > sureWindow.startMs &&
+    nowMs < sureWindow.endMs - 9000 &&
+    latestTimeMs < sureWindow.endMs - 7000
+  );
+}
+
 const stepArbitrary = fc.record({
   advanceMs: fc.oneof(
     { weight: 4, arbitrary: createUniformArbitrary(0, 5000) },
@@ -29,7 +49,7 @@ const stepArbitrary = fc.record({
       distanceKm: fc.constantFrom(0, 0, 0, 0.015, 0.4, 5, 100),
       bearingDeg: createUniformArbitrary(0, 360),
       accuracyM: fc.constantFrom(5, 5, 5, 5, 500, 501, null),
-      ageMs: fc.constantFrom(0, 0, 0, 0, 590_000, 600_000, -30_000),
+      ageMs: fc.constantFrom(0, 0, 0, 0, 0, 590_000, 600_000, -2000, -9000, -30_000),
     }),
     { freq: 2 },
   ),
@@ -43,18 +63,15 @@ test('no sequence of fixes and clock changes says or shows "glasses off" outside
     async (point, steps) => {
       let nowMs = (point.c2 ?? point.max!) - 5000;
       const harness = createEclipseDayHarness({ startMs: nowMs, eventId: point.event });
-      let accurateFix: (Observer & { timeMs: number }) | null = null;
+      // The last fresh accurate fix and any later cached ones, unless a coarse fix refuted them.
+      let accurateFixes: AccurateFix[] = [];
 
       function assertSafeState(): void {
         const lastCommand = harness
           .listSpokenTexts()
           .findLast((text) => text === GLASSES_OFF || text === GLASSES_ON);
         if (lastCommand !== GLASSES_OFF && harness.getGlassesState() !== 'off') return;
-        const { sureWindow } = localCircumstances(point.event, accurateFix!);
-        expect(nowMs - accurateFix!.timeMs).toBeLessThan(600_000);
-        expect(nowMs - accurateFix!.timeMs).toBeGreaterThanOrEqual(-2000);
-        expect(nowMs).toBeGreaterThan(sureWindow!.startMs);
-        expect(nowMs).toBeLessThan(sureWindow!.endMs - 9000);
+        expect(accurateFixes.some((fix) => isInsideSureWindow(point.event, fix, nowMs))).toBe(true);
       }
 
       for (const { advanceMs, cuesEnabled, fix } of steps) {
@@ -62,7 +79,14 @@ test('no sequence of fixes and clock changes says or shows "glasses off" outside
         if (fix) {
           const observer = { ...point, ...getDestination(point, fix.bearingDeg, fix.distanceKm) };
           const timeMs = nowMs - fix.ageMs;
-          if (fix.accuracyM !== null && fix.accuracyM <= 500) accurateFix = { ...observer, timeMs };
+          if (fix.accuracyM !== null && fix.accuracyM <= 500) {
+            if (fix.ageMs <= 0) accurateFixes = [];
+            accurateFixes.push({ ...observer, timeMs, clockLagMs: -fix.ageMs });
+          } else if (fix.ageMs <= 0) {
+            accurateFixes = accurateFixes.filter(
+              (other) => getDistanceKm(other, observer) <= 0.501,
+            );
+          }
           await harness.sendFix(observer, { accuracyM: fix.accuracyM, timeMs });
           assertSafeState();
         }

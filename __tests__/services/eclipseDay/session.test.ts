@@ -40,7 +40,7 @@ describe('before "glasses off"', () => {
     ['a 10-minute-old fix', (harness) => harness.sendFix(TARIFA, { timeMs: OFF_MS - 600_000 })],
     [
       'a fix that arrived future-dated',
-      (harness) => harness.sendFix(TARIFA, { timeMs: START_MS + 8000 }),
+      (harness) => harness.sendFix(TARIFA, { timeMs: START_MS + 10_001 }),
     ],
   ])('%s leaves totality unconfirmed', async (_name, act) => {
     const harness = createEclipseDayHarness({ startMs: START_MS });
@@ -61,6 +61,14 @@ describe('before "glasses off"', () => {
       expect(harness.listSpokenTexts()).toEqual([TOTALITY_DUE, GLASSES_ON]);
     },
   );
+
+  test('a cached fix from the path does not replace a newer one outside it', async () => {
+    const harness = createEclipseDayHarness({ startMs: START_MS });
+    await harness.sendFix(SEVILLE);
+    await harness.sendFix(TARIFA, { timeMs: START_MS - 300_000 });
+    await harness.setClock(OFF_MS);
+    expect(harness.getGlassesState()).toBe('partial');
+  });
 
   test('a failed notification is retried', async () => {
     const harness = createEclipseDayHarness({ startMs: START_MS });
@@ -89,6 +97,47 @@ describe('before "glasses off"', () => {
     const harness = await startInTarifa();
     await harness.setClock(ON_MS + 120_000);
     expect(harness.listSpokenTexts()).toEqual([GLASSES_ON]);
+  });
+});
+
+describe('with a clock 6 s slow', () => {
+  const EXPECTED_UTTERANCES = [
+    { text: GLASSES_OFF, timeMs: OFF_MS, backupTimeMs: ON_MS - 4000 },
+    { text: GLASSES_ON, timeMs: ON_MS - 4000 },
+  ];
+
+  test('"glasses on" comes earlier by the lag beyond 2 s', async () => {
+    const harness = await startWithGlassesOff(START_MS + 6000);
+    await harness.setClock(ON_MS - 4000);
+    expect(harness.utterances).toMatchObject(EXPECTED_UTTERANCES);
+  });
+
+  test('a fix dated by that clock does not hide the lag', async () => {
+    const harness = await startWithGlassesOff(START_MS + 6000);
+    await harness.sendFix(TARIFA);
+    await harness.setClock(ON_MS - 4000);
+    expect(harness.utterances).toMatchObject(EXPECTED_UTTERANCES);
+  });
+});
+
+describe('with cues disabled and "Glasses off" on screen', () => {
+  async function startWithoutCues(): Promise<Harness> {
+    const harness = createEclipseDayHarness({ startMs: OFF_MS });
+    harness.database.settings.update({ cuesEnabled: false });
+    await harness.sendFix(TARIFA);
+    return harness;
+  }
+
+  test('the "glasses on" notification is scheduled', async () => {
+    const { scheduled } = await startWithoutCues();
+    expect([...scheduled.values()]).toMatchObject([{ timeMs: ON_MS }]);
+  });
+
+  test('the end vibrates once, without speech', async () => {
+    const harness = await startWithoutCues();
+    await harness.setClock(ON_MS);
+    expect(harness.vibrate.mock.calls).toEqual([['urgent']]);
+    expect(harness.listSpokenTexts()).toEqual([]);
   });
 });
 
@@ -137,6 +186,14 @@ describe('after "glasses off"', () => {
     await harness.setClock(ON_MS);
     await harness.sendFix({ ...TARIFA, ...getDestination(TARIFA, 90, 3) });
     expect(harness.getGlassesState()).toBe('afterTotality');
+  });
+
+  test('a fix that extends the window does not follow "glasses on" with the warning', async () => {
+    const harness = await startWithGlassesOff();
+    await harness.setClock(ON_MS);
+    await harness.sendFix({ ...TARIFA, ...getDestination(TARIFA, 90, 20) });
+    for (let offsetS = 1; offsetS <= 10; offsetS++) await harness.setClock(ON_MS + offsetS * 1000);
+    expect(harness.listSpokenTexts()).toEqual([GLASSES_OFF, GLASSES_ON]);
   });
 
   test('a new language applies to the voice and the notification', async () => {

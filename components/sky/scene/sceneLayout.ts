@@ -5,12 +5,14 @@ export const GROUND_HEIGHT = 36;
 const HEIGHT_FRACTIONS = { regular: 0.57, compact: 0.48 };
 /** Room below the scene for the glasses banner and the countdown. */
 const MIN_PANEL_HEIGHT = 300;
+const MIN_REGULAR_WIDTH = 360;
 const MIN_SKY_HEIGHT = 96;
 const MIN_SUN_RADIUS = 34;
 const MAX_SUN_RADIUS = 120;
 
 /** In points, from the scene's top left corner. */
 export interface SceneLayout extends Size {
+  isNarrow: boolean;
   horizonY: number;
   /** The centre of a high Sun. */
   sunY: number;
@@ -33,6 +35,7 @@ export function getSceneLayout(
   return {
     width: screen.width,
     height,
+    isNarrow: screen.width < MIN_REGULAR_WIDTH,
     horizonY,
     sunY: Math.round(headerHeight + skyHeight * 0.44),
     sunRadius: Math.round(
