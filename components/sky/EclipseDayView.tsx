@@ -85,7 +85,7 @@ export function EclipseDayView({ layout, observation, footer, live, target }: Pr
           <StillScene layout={layout} observation={observation} contact="c1" />
         )}
       </SceneFrame>
-      <SkyPanel pinned={<GlassesBanner live={live} />}>
+      <SkyPanel pinned={<GlassesBanner live={live} />} scrollResetKey={target.id}>
         <Column>
           <LiveCountdown live={live} target={target} />
           <TimelineTrack

@@ -1,14 +1,30 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 
-/** The content below the scene. `pinned` stays in view while the rest scrolls. */
-export function SkyPanel({ pinned, children }: { pinned?: ReactNode; children: ReactNode }) {
+interface Props {
+  /** Stays in view while `children` scroll. */
+  pinned?: ReactNode;
+  /** The panel scrolls to its top whenever this changes. */
+  scrollResetKey?: string;
+  children: ReactNode;
+}
+
+/** The content below the scene. */
+export function SkyPanel({ pinned, scrollResetKey, children }: Props) {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
   return (
     <>
       {pinned !== undefined && <View style={[styles.column, styles.pinned]}>{pinned}</View>}
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.content]}>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        contentContainerStyle={[styles.column, styles.content]}
+      >
         {children}
       </ScrollView>
     </>
