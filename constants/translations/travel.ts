@@ -19,10 +19,9 @@ export const travel = defineTranslations({
       body: 'The corona and the sudden darkness appear only inside the path of totality.',
     },
     destination: {
-      nearest: 'Nearest totality',
+      nearest: 'Nearest town well inside the path',
       recommended: 'Nearest recommended spot',
       alternative: 'Recommended alternative',
-      both: 'Nearest totality, and recommended',
     },
     otherCountry: 'Another country: {{country}}',
     otherTimeZone: 'Another time zone: {{offset}}',
@@ -48,24 +47,23 @@ export const travel = defineTranslations({
     },
     edge: {
       title: 'Asegura la totalidad',
-      body: 'En el borde tendrás unos segundos de corona, o ninguno. Más adentro de la franja no hay duda.',
+      body: 'En el límite tendrás unos segundos de corona, o ninguno. Más adentro de la franja no hay duda.',
     },
     notVisible: {
       title: 'Dónde verlo',
       body: 'La corona y la oscuridad repentina solo aparecen dentro de la franja de totalidad.',
     },
     destination: {
-      nearest: 'Totalidad más cercana',
+      nearest: 'Lo más cerca, bien dentro de la franja',
       recommended: 'Lugar recomendado más cercano',
       alternative: 'Alternativa recomendada',
-      both: 'Totalidad más cercana, y recomendada',
     },
     otherCountry: 'Otro país: {{country}}',
     otherTimeZone: 'Otra zona horaria: {{offset}}',
     notice: {
       advisory: {
         title: 'Consulta los consejos oficiales de viaje',
-        body: 'Las notas valoran el eclipse, no la seguridad ni los visados. Lee lo que recomienda tu Gobierno sobre este país antes de planear el viaje.',
+        body: 'La valoración se refiere al eclipse, no a la seguridad ni a los visados. Lee lo que recomienda tu Gobierno sobre este país antes de planear el viaje.',
       },
       mecca: {
         title: 'Solo pueden entrar musulmanes',
@@ -91,10 +89,9 @@ export const travel = defineTranslations({
       body: 'A coroa e a escuridão súbita só surgem dentro da faixa de totalidade.',
     },
     destination: {
-      nearest: 'Totalidade mais próxima',
+      nearest: 'O mais perto, bem dentro da faixa',
       recommended: 'Local recomendado mais próximo',
       alternative: 'Alternativa recomendada',
-      both: 'Totalidade mais próxima, e recomendada',
     },
     otherCountry: 'Outro país: {{country}}',
     otherTimeZone: 'Outro fuso horário: {{offset}}',
@@ -111,7 +108,7 @@ export const travel = defineTranslations({
   },
   ro: {
     nearMiss: {
-      title: 'Aproape, dar nu totală',
+      title: 'Aproape, dar nu e totală',
       body: 'Nici cu {{coverage}} acoperit nu apar coroana și întunericul. Poartă ochelarii de eclipsă tot timpul.',
     },
     partial: {
@@ -127,10 +124,9 @@ export const travel = defineTranslations({
       body: 'Coroana și întunericul brusc apar doar în banda de totalitate.',
     },
     destination: {
-      nearest: 'Cea mai apropiată totalitate',
+      nearest: 'Cel mai aproape, bine în interiorul benzii',
       recommended: 'Cel mai apropiat loc recomandat',
       alternative: 'Alternativă recomandată',
-      both: 'Cea mai apropiată totalitate, loc recomandat',
     },
     otherCountry: 'Altă țară: {{country}}',
     otherTimeZone: 'Alt fus orar: {{offset}}',

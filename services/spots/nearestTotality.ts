@@ -10,11 +10,8 @@ import { getTravelNotice } from './travelNotices';
 const MIN_NEAR_MISS_OBSCURATION = 0.9;
 
 export interface Destination {
-  /**
-   * `both`: the nearest town inside the path is also the recommended spot.
-   * `alternative`: a nearer recommended spot was passed over because it has a travel notice.
-   */
-  kind: 'nearest' | 'recommended' | 'alternative' | 'both';
+  /** `alternative` is the nearest recommended spot that has no travel notice. */
+  kind: 'nearest' | 'recommended' | 'alternative';
   observation: Observation;
   distanceKm: number;
   bearingDeg: number;
@@ -59,27 +56,29 @@ function createDestination(
   };
 }
 
-function findRecommendedDestination(origin: Observation): Destination | null {
-  const hasBadge = (town: Town) => rateSpot(origin.eventId, town).rating.badge !== null;
-  const nearestFirst = listShortlistTowns(origin.eventId).sort(
-    (first, second) => getDistanceKm(origin.place, first) - getDistanceKm(origin.place, second),
-  );
-  const offered = nearestFirst.find((town) => getTravelNotice(town) === null && hasBadge(town));
-  if (!offered) return null;
-  const kind = offered === nearestFirst.find(hasBadge) ? 'recommended' : 'alternative';
-  return createDestination(kind, origin, offered);
-}
-
 /**
- * The nearest town at least 15 km inside the path whose Sun is above its skyline, then the nearest
- * shortlisted spot with a badge and no travel notice. Loads the town table.
+ * The nearest town at least 15 km inside the path whose Sun is above its skyline, the nearest
+ * shortlisted spot with a badge, and an alternative if that spot has a travel notice. No town is
+ * listed twice. Loads the town table.
  */
 export const findNearestTotality = memoizeByIdentity((origin: Observation): Destination[] => {
   const { eventId, place } = origin;
   const nearestIndex = findNearestRow(place, loadSpotTable().events[eventId].destinations);
   if (nearestIndex === undefined) return [];
-  const nearest = createDestination('nearest', origin, getTown(nearestIndex));
-  const recommended = findRecommendedDestination(origin);
-  if (recommended?.observation === nearest.observation) return [{ ...nearest, kind: 'both' }];
-  return recommended ? [nearest, recommended] : [nearest];
+
+  const hasBadge = (town: Town) => rateSpot(eventId, town).rating.badge !== null;
+  const shortlist = listShortlistTowns(eventId).sort(
+    (first, second) => getDistanceKm(place, first) - getDistanceKm(place, second),
+  );
+  const nearest = getTown(nearestIndex);
+  const recommended = shortlist.find(hasBadge);
+  const alternative = shortlist.find((town) => getTravelNotice(town) === null && hasBadge(town));
+
+  const destinations: Destination[] = [];
+  if (nearest !== recommended && nearest !== alternative)
+    destinations.push(createDestination('nearest', origin, nearest));
+  if (recommended) destinations.push(createDestination('recommended', origin, recommended));
+  if (alternative && alternative !== recommended)
+    destinations.push(createDestination('alternative', origin, alternative));
+  return destinations;
 });

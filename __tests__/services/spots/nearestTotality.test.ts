@@ -64,8 +64,9 @@ test('from anywhere, the last destination has a badge', () => {
 
 test('no town is offered twice', () => {
   fc.assert(
-    fc.property(destinationsArbitrary, ([first, second]) => {
-      expect(first!.observation).not.toBe(second?.observation);
+    fc.property(destinationsArbitrary, (destinations) => {
+      const keys = destinations.map(({ observation }) => observation.place.key);
+      expect(keys).toEqual([...new Set(keys)]);
     }),
   );
 });
@@ -77,9 +78,13 @@ test.each([
   expect(findDestinations(name)[0]).toMatchObject(expected);
 });
 
-test('Bucharest, whose nearest totality is in Libya, is also offered Tunisia', () => {
-  expect(findDestinations('Bucharest')).toMatchObject([
-    { kind: 'nearest', observation: { place: { countryCode: 'LY' } } },
+test('Bucharest is offered its nearest recommended spot, in Libya, and Tunisia in addition', () => {
+  expect(findDestinations('Bucharest').slice(-2)).toMatchObject([
+    { kind: 'recommended', observation: { place: { countryCode: 'LY' } } },
     { kind: 'alternative', observation: { place: { countryCode: 'TN' } } },
   ]);
+});
+
+test('a recommended spot with no travel notice needs no alternative', () => {
+  expect(findDestinations('Seville').map(({ kind }) => kind)).toEqual(['nearest', 'recommended']);
 });
