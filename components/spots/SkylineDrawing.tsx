@@ -90,7 +90,7 @@ export function SkylineDrawing({
             strokeLinejoin="round"
             strokeDasharray={skyline ? undefined : '4 4'}
           />
-          <SkylineLabels observation={observation} chart={chart} width={width} height={height} />
+          <SkylineLabels observation={observation} chart={chart} height={height} />
         </Svg>
       </View>
     </ThemeContext>

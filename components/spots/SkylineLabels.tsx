@@ -1,82 +1,59 @@
 import { G, Text as SvgText } from 'react-native-svg';
 
 import { FONTS, SPACING, THEMES } from '../../constants/theme';
+import { getBoundsCenter } from '../../services/map/planar';
 import type { Observation } from '../../services/places/observation';
-import type { ChartMarker, SkylineChart } from '../../services/skyline/skylineChart';
+import {
+  layOutChartLabels,
+  LINE_HEIGHT,
+  type MarkerLabel,
+} from '../../services/skyline/chartLabels';
+import type { SkylineChart } from '../../services/skyline/skylineChart';
 import { useFormatter } from '../root/LocaleProvider';
 
 const COLORS = THEMES.night;
 const FONT_SIZE = 11;
-const LINE_HEIGHT = 14;
-/** SVG text cannot be measured before it is drawn, so its width is estimated. */
-const CHARACTER_WIDTH = 5.8;
-const MARKER_OFFSET = { x: 4, above: 14, below: 36 };
+/** The distance from a line's baseline to its bottom. */
+const FONT_DESCENT = 3;
 
-interface Props {
-  observation: Observation;
-  width: number;
-}
-
-function MarkerLabel({ observation, width, marker }: Props & { marker: ChartMarker }) {
-  const { t, formatTime } = useFormatter();
-  const { circumstances, utcOffsetMin } = observation;
-  const { milestone, isPeak, isLabelOnLeft, isLabelBelow } = marker;
-  const isTotality = isPeak && circumstances.status === 'total';
-  const name = isTotality ? t('eclipse.totality') : t(`eclipse.milestone.${milestone.id}`);
-  const timesMs = isTotality ? [circumstances.c2, circumstances.c3] : [milestone.timeMs];
-  const time = [...new Set(timesMs.map((timeMs) => formatTime(timeMs, utcOffsetMin)))].join('–');
-
-  const minEdgeDistance = Math.max(name.length, time.length) * CHARACTER_WIDTH + SPACING.xs;
-  const x = isLabelOnLeft
-    ? Math.max(marker.x - MARKER_OFFSET.x, minEdgeDistance)
-    : Math.min(marker.x + MARKER_OFFSET.x, width - minEdgeDistance);
-  const y = isLabelBelow ? marker.y + MARKER_OFFSET.below : marker.y - MARKER_OFFSET.above;
+function MarkerText({ marker, name, time, bounds }: MarkerLabel) {
+  const [x, centerY] = getBoundsCenter(bounds);
   return (
-    <G textAnchor={isLabelOnLeft ? 'end' : 'start'} fill={isPeak ? COLORS.accent : COLORS.text}>
-      <SvgText x={x} y={y - LINE_HEIGHT}>
+    <G textAnchor="middle" fill={marker.isPeak ? COLORS.accent : COLORS.text}>
+      <SvgText x={x} y={centerY - FONT_DESCENT}>
         {name}
       </SvgText>
-      <SvgText x={x} y={y} fontFamily={FONTS.semibold}>
+      <SvgText x={x} y={centerY - FONT_DESCENT + LINE_HEIGHT} fontFamily={FONTS.semibold}>
         {time}
       </SvgText>
     </G>
   );
 }
 
+interface Props {
+  observation: Observation;
+  chart: SkylineChart;
+  height: number;
+}
+
 /** The text layer of the skyline drawing: both axes, and each marker's name and time. */
-export function SkylineLabels({
-  observation,
-  width,
-  height,
-  chart,
-}: Props & { height: number; chart: SkylineChart }) {
-  const { formatDegrees, formatAzimuth } = useFormatter();
-  // The altitude axis takes the side that the peak's label leaves free.
-  const isAxisOnRight = chart.markers.some(({ isPeak, isLabelOnLeft }) => isPeak && isLabelOnLeft);
+export function SkylineLabels({ observation, chart, height }: Props) {
+  const formatter = useFormatter();
+  const { markerLabels, labelledGridLines } = layOutChartLabels(formatter, observation, chart);
   return (
     <G fontFamily={FONTS.regular} fontSize={FONT_SIZE} fill={COLORS.muted}>
-      {chart.gridLines.map(({ y, altitudeDeg }) => (
-        <SvgText
-          key={altitudeDeg}
-          x={isAxisOnRight ? width - SPACING.sm : SPACING.sm}
-          y={y + LINE_HEIGHT}
-          textAnchor={isAxisOnRight ? 'end' : 'start'}
-        >
-          {formatDegrees(altitudeDeg)}
+      {labelledGridLines.map(({ y, altitudeDeg }) => (
+        <SvgText key={altitudeDeg} x={SPACING.sm} y={y + LINE_HEIGHT}>
+          {formatter.formatDegrees(altitudeDeg)}
         </SvgText>
       ))}
       {chart.azimuthTicks.map(({ x, azimuthDeg }) => (
         <SvgText key={azimuthDeg} x={x} y={height - SPACING.sm} textAnchor="middle">
-          {formatAzimuth(azimuthDeg)}
+          {formatter.formatAzimuth(azimuthDeg)}
         </SvgText>
       ))}
-      {chart.markers.map((marker) => (
-        <MarkerLabel
-          key={marker.milestone.id}
-          observation={observation}
-          width={width}
-          marker={marker}
-        />
+      {markerLabels.map((label) => (
+        <MarkerText key={label.marker.milestone.id} {...label} />
       ))}
     </G>
   );

@@ -1,19 +1,16 @@
 /** Lays out the Sun's track and the skyline, with azimuth along x and altitude along y. */
 import type { Milestone } from '../eclipse';
-import { normalizeSignedAngle } from '../geo/sphere';
 import type { Observation } from '../places/observation';
 import { getSkyline } from './skyline';
 import { getHalfSpanDeg, getSunPoint, getSunTrack, type SkyPoint } from './sunTrack';
 
-/** The height that a label needs above or below its marker. */
+/** The height that a label needs above its marker. */
 const LABEL_HEIGHT = 48;
 const GROUND_HEIGHT = 30;
 const MIN_TOP_ALTITUDE_DEG = 12;
 const MAX_GRID_LINE_COUNT = 3;
 const GRID_STEPS_DEG = [5, 10, 20, 30, 45];
 const AZIMUTH_TICK_FRACTIONS = [-0.7, 0, 0.7];
-/** A contact nearer than this to the peak is labelled on the other side, to avoid an overlap. */
-const MIN_SAME_SIDE_DISTANCE = 60;
 
 interface ChartPoint {
   x: number;
@@ -23,12 +20,12 @@ interface ChartPoint {
 export interface ChartMarker extends ChartPoint {
   milestone: Milestone;
   isPeak: boolean;
-  isLabelOnLeft: boolean;
-  isLabelBelow: boolean;
 }
 
 export interface SkylineChart {
+  width: number;
   horizonY: number;
+  trackPoints: ChartPoint[];
   /** SVG path data. */
   trackPath: string;
   skylinePath: string;
@@ -63,46 +60,18 @@ function listSkylinePoints(observation: Observation, halfSpanDeg: number): SkyPo
   }));
 }
 
-/** Moves a contact's label away from the peak's: under the track, or else to the other side. */
-function positionContactLabel(
-  contact: ChartMarker,
-  peak: ChartMarker,
-  horizonY: number,
-): ChartMarker {
-  if (contact.y > peak.y && contact.y + LABEL_HEIGHT < horizonY) {
-    return { ...contact, isLabelBelow: true, isLabelOnLeft: contact.x > peak.x };
-  }
-  const isNearPeak = Math.hypot(contact.x - peak.x, contact.y - peak.y) < MIN_SAME_SIDE_DISTANCE;
-  return isNearPeak ? { ...contact, isLabelOnLeft: !peak.isLabelOnLeft } : contact;
-}
-
-function listMarkers(
-  observation: Observation,
-  project: Projection,
-  horizonY: number,
-): ChartMarker[] {
-  const { milestones, visiblePeak, sunAzMaxDeg } = observation.circumstances;
+/** The visible outer contacts, then the peak, which is drawn over them. */
+function listMarkers(observation: Observation, project: Projection): ChartMarker[] {
+  const { milestones, visiblePeak } = observation.circumstances;
   if (!visiblePeak) return [];
-
-  function createMarker(milestone: Milestone): ChartMarker {
-    const point = getSunPoint(observation, milestone.timeMs);
-    // In the east the Sun climbs to the right, which leaves the upper left free.
-    const isLabelOnLeft = normalizeSignedAngle(sunAzMaxDeg + point.offsetDeg) > 0;
-    return {
-      ...project(point),
-      milestone,
-      isPeak: milestone === visiblePeak,
-      isLabelOnLeft,
-      isLabelBelow: false,
-    };
-  }
-
-  const peak = createMarker(visiblePeak);
-  const contacts = milestones
-    .filter(({ id, isVisible }) => isVisible && (id === 'c1' || id === 'c4'))
-    .map(createMarker)
-    .map((contact) => positionContactLabel(contact, peak, horizonY));
-  return [...contacts, peak];
+  const contacts = milestones.filter(
+    ({ id, isVisible }) => isVisible && (id === 'c1' || id === 'c4'),
+  );
+  return [...contacts, visiblePeak].map((milestone) => ({
+    ...project(getSunPoint(observation, milestone.timeMs)),
+    milestone,
+    isPeak: milestone === visiblePeak,
+  }));
 }
 
 /** `observation` must be of a visible eclipse. */
@@ -126,11 +95,15 @@ export function layOutSkylineChart(
   const gridStepDeg = GRID_STEPS_DEG.find(
     (stepDeg) => countGridLines(stepDeg) <= MAX_GRID_LINE_COUNT,
   )!;
+  const trackPoints = track.map(project);
+
   return {
+    width,
     horizonY,
-    trackPath: toPathData(track.map(project), width / 2),
+    trackPoints,
+    trackPath: toPathData(trackPoints, width / 2),
     skylinePath: toPathData(skyline.map(project)),
-    markers: listMarkers(observation, project, horizonY),
+    markers: listMarkers(observation, project),
     gridLines: Array.from({ length: countGridLines(gridStepDeg) }, (_, index) => {
       const altitudeDeg = (index + 1) * gridStepDeg;
       return { y: project({ offsetDeg: 0, altitudeDeg }).y, altitudeDeg };
