@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 
 import { useComparison } from '../components/compare/useComparison';
 import { useEventId } from '../components/plans/useSelection';
@@ -21,14 +22,15 @@ export default function SearchRoute() {
   const { selections } = useDatabase();
   const { addPlace } = useComparison(eventId);
   const goBack = useGoBack();
+  // The results stay pressable until the screen has closed.
+  const hasPicked = useRef(false);
 
-  function selectPlace(place: Place): void {
-    selections.put(eventId, place);
+  function pickPlace(place: Place): void {
+    if (hasPicked.current) return;
+    if (purpose === 'select') selections.put(eventId, place);
+    else if (!addPlace(place)) return;
+    hasPicked.current = true;
     goBack();
-  }
-
-  function comparePlace(place: Place): void {
-    if (addPlace(place)) goBack();
   }
 
   return (
@@ -42,7 +44,7 @@ export default function SearchRoute() {
       }
       autoFocus
       eventId={eventId}
-      onPick={purpose === 'compare' ? comparePlace : selectPlace}
+      onPick={pickPlace}
       testID="search-screen"
     />
   );

@@ -7,6 +7,7 @@ import { useDatabase } from '../root/appContext';
 import { IconButton } from '../ui/IconButton';
 import { useShowToast } from '../ui/Toast';
 import { useGoBack } from '../ui/useGoBack';
+import { useNavigateOnce } from '../ui/useNavigateOnce';
 
 /** Deletes at once, leaves the spot's screen and offers an undo. */
 export function DeleteSpotButton({ spot }: { spot: SavedSpot }) {
@@ -14,6 +15,7 @@ export function DeleteSpotButton({ spot }: { spot: SavedSpot }) {
   const database = useDatabase();
   const showToast = useShowToast();
   const goBack = useGoBack();
+  const navigateOnce = useNavigateOnce();
 
   function deleteWithUndo(): void {
     const undoDeletion = deleteSpot(database, spot);
@@ -24,5 +26,11 @@ export function DeleteSpotButton({ spot }: { spot: SavedSpot }) {
     goBack();
   }
 
-  return <IconButton icon={Trash} label={t('savedSpots.delete')} onPress={deleteWithUndo} />;
+  return (
+    <IconButton
+      icon={Trash}
+      label={t('savedSpots.delete')}
+      onPress={() => navigateOnce(deleteWithUndo)}
+    />
+  );
 }
