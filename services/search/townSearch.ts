@@ -24,6 +24,16 @@ const BASE_OFFSET = 10_000;
 /** Bounds the work for a short query. The most prominent towns are found first. */
 const MAX_CANDIDATE_COUNT = 300;
 const MAX_COUNTRY_WORD_COUNT = 3;
+/** Words that road signs and addresses abbreviate, in normalised form. */
+const ABBREVIATIONS = new Map([
+  ['pto', 'puerto'],
+  ['rm', 'ramnicu'],
+  ['sf', 'sfantu'],
+  ['st', 'saint'],
+  ['sta', 'santa'],
+  ['sto', 'santo'],
+  ['tg', 'targu'],
+]);
 
 export interface TownSearchResult {
   towns: Town[];
@@ -99,11 +109,19 @@ function findMatchesAsTyped(name: string, qualifiers: string[]): NameMatch[] {
     : findWordMatches(towns, name, MAX_CANDIDATE_COUNT);
 }
 
+function findMatchesWithAbbreviations(name: string, qualifiers: string[]): NameMatch[] {
+  const matches = findMatchesAsTyped(name, qualifiers);
+  const fullName = name.replace(/\w+/g, (word) => ABBREVIATIONS.get(word) ?? word);
+  return matches.length > 0 || fullName === name
+    ? matches
+    : findMatchesAsTyped(fullName, qualifiers);
+}
+
 /** Searches the bundled towns by any of their names, optionally followed by a country. */
 export function searchTowns(text: string, language: Language): TownSearchResult {
   const [name, ...qualifiers] = splitNameQuery(text).map(normalizeName).filter(Boolean);
   if (name === undefined) return { towns: [], isApproximate: false };
-  const matches = findMatchesAsTyped(name, qualifiers);
+  const matches = findMatchesWithAbbreviations(name, qualifiers);
   if (matches.length > 0) return { towns: rankTowns(matches, language), isApproximate: false };
   const typoMatches = findTypoMatches(loadSearchIndex().towns, name);
   return { towns: rankTowns(typoMatches, language), isApproximate: true };
