@@ -95,3 +95,13 @@ test('each eclipse has its own comparison', async ({ page }) => {
   });
   await expect(page.getByText('Which place is best?')).toBeVisible();
 });
+
+test('a maximum after sunset is marked as below the horizon', async ({ page }) => {
+  await openApp(page, {
+    town: 'Palma',
+    event: '2026-08-12',
+    path: '/compare',
+    comparison: ['Palma', 'Tunis'],
+  });
+  await expect(getCell(page, 'Tunis', 'time')).toContainText('below horizon');
+});

@@ -1,6 +1,6 @@
 import type { EventId } from '../../constants/eclipses';
 import type { ComparisonRow, Metric } from '../../services/compare/comparisonRows';
-import { NO_VALUE, type Formatter } from '../../services/i18n/formatter';
+import { joinDetails, NO_VALUE, type Formatter } from '../../services/i18n/formatter';
 import { getLongestDurationS } from '../../services/spots/rating';
 
 const ZENITH_DEG = 90;
@@ -73,7 +73,11 @@ export function createMaximumColumns(formatter: Formatter): TableColumn[] {
       label: t('compare.column.time'),
       createCell: ({ observation: { circumstances, utcOffsetMin } }) => ({
         value: circumstances.max === null ? NO_VALUE : formatTime(circumstances.max, utcOffsetMin),
-        detail: formatUtcOffset(utcOffsetMin),
+        detail: joinDetails(
+          formatUtcOffset(utcOffsetMin),
+          circumstances.milestones.some(({ id, isVisible }) => id === 'max' && !isVisible) &&
+            t('eclipse.belowHorizon'),
+        ),
       }),
     },
     {
