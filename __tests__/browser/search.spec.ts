@@ -25,9 +25,9 @@ test('acceptance 3: a city in the path shows Total, a duration and four contacts
 });
 
 for (const { text, name, expected } of [
-  { text: 'TANGER', name: 'Tangier', expected: 'TangierMoroccoTotal4m 50s' },
-  { text: 'sevilha', name: 'Seville', expected: 'SevilleSpainPartial98%' },
-  { text: 'almeria', name: 'Almería', expected: 'AlmeríaSpainAt the edgePartial99.9%' },
+  { text: 'TANGER', name: 'Tangier', expected: 'TangierTotalMorocco4m 50s' },
+  { text: 'sevilha', name: 'Seville', expected: 'SevillePartialSpain98%' },
+  { text: 'almeria', name: 'Almería', expected: 'AlmeríaPartialSpain99.9%At the edge' },
 ]) {
   test(`the result for "${text}" shows its country and eclipse`, async ({ page }) => {
     await openSearch(page, text);

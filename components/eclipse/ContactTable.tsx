@@ -8,6 +8,7 @@ import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { MilestoneGlyph } from './MilestoneGlyph';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const CONTACT_CODES: Partial<Record<Milestone['id'], string>> = {
   c1: 'C1',
@@ -24,6 +25,7 @@ function ContactRow({
   milestone: Milestone;
 }) {
   const { t, formatTime } = useFormatter();
+  const isNarrow = useIsNarrowWindow();
   const { id, isVisible } = milestone;
   const isKeyMoment =
     id === 'c2' || id === 'c3' || id === observation.circumstances.visiblePeak?.id;
@@ -34,7 +36,7 @@ function ContactRow({
       <Column isFlexible>
         <Text color={labelColor}>
           {t(`eclipse.milestone.${id}`)}
-          {id in CONTACT_CODES && (
+          {id in CONTACT_CODES && !isNarrow && (
             <Text variant="footnote" color="muted">{`\u00A0 ${CONTACT_CODES[id]}`}</Text>
           )}
         </Text>

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING, type TextVariant } from '../../constants/theme';
 import { joinDetails } from '../../services/i18n/formatter';
@@ -11,13 +11,12 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { EclipseDrawing } from './EclipseDrawing';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 import { VerdictBadges } from './VerdictBadges';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /** Steps the size down so that the longest word fits beside the drawing without breaking. */
 function getNameVariant(name: string, isNarrow: boolean): TextVariant {
-  const longestWordLength = Math.max(...name.split(/[\s-]/).map((word) => word.length));
+  const longestWordLength = Math.max(...name.split(/[ -]/).map((word) => word.length));
   const length = Math.max(longestWordLength, name.length / 2) + (isNarrow ? 2 : 0);
   if (length <= 9) return 'display';
   return length <= 12 ? 'title' : 'heading';
@@ -34,8 +33,7 @@ interface Props {
 /** A place's name, country, UTC offset and verdict beside its eclipse drawing. */
 export function PlaceHero({ observation, onChangePlace, children }: Props) {
   const { t, formatPlaceName, formatCountry, formatUtcOffset } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const name = formatPlaceName(observation.place);
   const nameText = (
     <Text variant={getNameVariant(name, isNarrow)} role="heading" testID="place-name">

@@ -3,16 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { padTwoDigits } from '../../services/i18n/timeFormats';
 import { useRemainingTime } from '../eclipse/useCountdown';
+import { useIsNarrowWindow } from '../eclipse/useIsNarrowWindow';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-/** Four groups of digits must stay apart on a 320 pt screen. */
-const MAX_DIGIT_SCALE = 1.1;
-
 function CountdownUnit({ value, label }: { value: string; label: string }) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <Column style={styles.unit}>
-      <Text variant="figureLarge" maxFontSizeMultiplier={MAX_DIGIT_SCALE}>
+      <Text variant="figureLarge" style={isNarrow && styles.narrowDigits}>
         {value}
       </Text>
       <Text variant="caption" color="muted">
@@ -42,4 +41,6 @@ export function CountdownDigits({ targetMs }: { targetMs: number }) {
 
 const styles = StyleSheet.create({
   unit: { flexGrow: 1, maxWidth: 96 },
+  // Keeps four groups of digits apart at 320 pt with the largest text size.
+  narrowDigits: { fontSize: 30, lineHeight: 36 },
 });

@@ -8,28 +8,21 @@ import { joinDetails } from '../../services/i18n/formatter';
 import type { Observation } from '../../services/places/observation';
 import { EclipseDrawing } from '../eclipse/EclipseDrawing';
 import { useFormatter } from '../root/LocaleProvider';
-import { Column } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const DRAWING_SIZE = 40;
 
 function VerdictFigure({ circumstances }: { circumstances: Circumstances }) {
-  const { t, formatDuration, formatCoverage } = useFormatter();
-  return (
-    <Column align="flex-end" style={styles.verdict}>
-      <Text variant="footnote" color="muted" style={styles.status}>
-        {t(`eclipse.status.${circumstances.status}`)}
-      </Text>
-      {circumstances.status === 'total' && (
-        <Text variant="bodyStrong" color="accent">
-          {formatDuration(circumstances.durationS)}
-        </Text>
-      )}
-      {circumstances.status === 'partial' && (
-        <Text variant="bodyStrong">{formatCoverage(circumstances.visibleObscuration)}</Text>
-      )}
-    </Column>
+  const { formatDuration, formatCoverage } = useFormatter();
+  if (circumstances.status === 'none') return null;
+  return circumstances.status === 'total' ? (
+    <Text variant="bodyStrong" color="accent">
+      {formatDuration(circumstances.durationS)}
+    </Text>
+  ) : (
+    <Text variant="bodyStrong">{formatCoverage(circumstances.visibleObscuration)}</Text>
   );
 }
 
@@ -62,19 +55,27 @@ export const PlaceRow = memo(function PlaceRow({ observation, locality, onPick }
     >
       <EclipseDrawing observation={observation} size={DRAWING_SIZE} />
       <Column isFlexible>
-        <Text variant="heading" style={styles.name}>
-          {name}
-        </Text>
-        <Text variant="caption" color="muted">
-          {detail}
-        </Text>
+        {/* The status wraps below a long name, which would otherwise break mid-word. */}
+        <Row isWrapping align="baseline" style={styles.nameRow}>
+          <Text variant="heading" style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="footnote" color="muted" style={styles.status}>
+            {t(`eclipse.status.${circumstances.status}`)}
+          </Text>
+        </Row>
+        <Row gap="md" align="baseline">
+          <Text variant="caption" color="muted" style={styles.detail}>
+            {detail}
+          </Text>
+          <VerdictFigure circumstances={circumstances} />
+        </Row>
         {edgeWarning && (
           <Text variant="captionStrong" color="danger">
             {edgeWarning}
           </Text>
         )}
       </Column>
-      <VerdictFigure circumstances={circumstances} />
     </Touchable>
   );
 });
@@ -82,6 +83,7 @@ export const PlaceRow = memo(function PlaceRow({ observation, locality, onPick }
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   name: { fontSize: 18, lineHeight: 24 },
-  verdict: { maxWidth: '32%', paddingRight: SPACING.xs },
-  status: { textAlign: 'right' },
+  nameRow: { columnGap: SPACING.sm },
+  status: { marginLeft: 'auto' },
+  detail: { flex: 1 },
 });

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Observation } from '../../services/places/observation';
 import { getPathPosition } from '../../services/places/pathPosition';
 import { useFormatter } from '../root/LocaleProvider';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
-import { StatGrid } from '../ui/StatGrid';
 import { Text } from '../ui/Text';
 import { PathProfile } from './PathProfile';
 
@@ -50,7 +50,16 @@ export function PathPositionCard({ observation }: { observation: Observation }) 
           </Column>
         </Row>
       </Column>
-      <StatGrid stats={stats} />
+      <Row isWrapping gap="md" justify="space-between">
+        {stats.map(({ value, label, testID }) => (
+          <Column key={testID} accessible style={styles.stat} testID={testID}>
+            <Text variant="figure">{value}</Text>
+            <Text variant="footnote" color="muted">
+              {label}
+            </Text>
+          </Column>
+        ))}
+      </Row>
       <Text variant="caption" color="muted">
         {t(`spotDetail.path.gain.${gainS > 0 ? side : 'none'}`, {
           duration: formatDuration(centralDurationS),
@@ -60,3 +69,7 @@ export function PathPositionCard({ observation }: { observation: Observation }) 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  stat: { flexShrink: 1 },
+});
