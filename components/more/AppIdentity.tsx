@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
 import emblemImage from '../../assets/emblem.png';
+import { APP_NAME } from '../../constants/app';
 import { RADII, SKY_COLORS, SPACING } from '../../constants/theme';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -12,7 +13,7 @@ export function AppIdentity() {
   return (
     <Column align="center" gap="xs" style={styles.container}>
       <Image aria-hidden source={emblemImage} style={styles.emblem} />
-      <Text variant="display">Umbraline</Text>
+      <Text variant="display">{APP_NAME}</Text>
       <Text color="muted" isCentered>
         {t('about.tagline')}
       </Text>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { APP_NAME } from '../../constants/app';
 import { EVENT_IDS } from '../../constants/eclipses';
 import { SPACING } from '../../constants/theme';
 import { joinDetails } from '../../services/i18n/formatter';
@@ -42,7 +43,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
             {joinDetails(...EVENT_IDS.map((eventId) => formatEventDate(eventId, 'short')))}
           </Text>
           <Text variant="display" role="heading" isCentered style={styles.name}>
-            Umbraline
+            {APP_NAME}
           </Text>
           <Text color="muted" isCentered>
             {t('about.tagline')}

@@ -1,7 +1,8 @@
+import { APP_SCHEME } from '../../constants/app';
 import type { EventId } from '../../constants/eclipses';
 import type { Place } from '../../database/place';
 
-const LINK_PREFIX = 'umbraline://';
+const LINK_PREFIX = `${APP_SCHEME}://`;
 /** Five decimals are about one metre. */
 const COORDINATE_DECIMALS = 5;
 
