@@ -13,7 +13,7 @@ for (const { town, event, texts } of [
   { town: 'Tangier', event: '2027-08-02', texts: ['08:47:', 'UTC+0'] },
   { town: 'Ceuta', event: '2027-08-02', texts: ['10:47:', 'UTC+2'] },
   { town: 'Almería', event: '2027-08-02', texts: ['Partial · 99.9%', 'At the edge', 'Move south'] },
-  { town: 'Palma', event: '2026-08-12', texts: ['Total · 1m 36s', 'The Sun will be low'] },
+  { town: 'Palma', event: '2026-08-12', texts: ['Total · 1m 36s', 'Low Sun'] },
   { town: 'Tunis', event: '2026-08-12', texts: ['Partial · 56% at sunset', 'below horizon'] },
   { town: 'Cairo', event: '2026-08-12', texts: ['Not visible', 'Choose another place'] },
 ] as const) {

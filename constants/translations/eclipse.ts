@@ -49,7 +49,7 @@ export const eclipse = defineTranslations({
       move: 'Move {{direction}}, further into the path.',
     },
     lowSun: {
-      title: 'The Sun will be low',
+      title: 'Low Sun',
       body: 'At maximum it is only {{altitude}} up, to the {{direction}}. A building, a tree or a hill can hide it.',
       atHorizon:
         'The Sun is on or below the horizon at maximum. You need a completely open view to the {{direction}}.',
@@ -103,8 +103,8 @@ export const eclipse = defineTranslations({
       move: 'Desplázate hacia el {{direction}}, al interior de la franja.',
     },
     lowSun: {
-      title: 'El Sol estará bajo',
-      body: 'En el máximo estará a solo {{altitude}} de altura, hacia el {{direction}}. Un edificio, un árbol o una colina pueden taparlo.',
+      title: 'Sol muy bajo',
+      body: 'En el máximo está a solo {{altitude}} de altura, hacia el {{direction}}. Un edificio, un árbol o una colina pueden taparlo.',
       atHorizon:
         'En el máximo el Sol está en el horizonte o por debajo. Necesitas una vista totalmente despejada hacia el {{direction}}.',
     },
@@ -157,10 +157,10 @@ export const eclipse = defineTranslations({
       move: 'Desloque-se para {{direction}}, para o interior da faixa.',
     },
     lowSun: {
-      title: 'O Sol vai estar baixo',
-      body: 'No máximo estará a apenas {{altitude}} de altura, a {{direction}}. Um prédio, uma árvore ou uma colina podem escondê-lo.',
+      title: 'Sol muito baixo',
+      body: 'No máximo do eclipse está a apenas {{altitude}} de altura, a {{direction}}. Um prédio, uma árvore ou uma colina podem escondê-lo.',
       atHorizon:
-        'No máximo o Sol está no horizonte ou abaixo dele. Precisa de uma vista totalmente desimpedida para {{direction}}.',
+        'No máximo do eclipse, o Sol está no horizonte ou abaixo dele. Precisa de uma vista totalmente desimpedida para {{direction}}.',
     },
   },
   ro: {
@@ -213,7 +213,7 @@ export const eclipse = defineTranslations({
       move: 'Mergi spre {{direction}}, în interiorul benzii.',
     },
     lowSun: {
-      title: 'Soarele va fi jos',
+      title: 'Soare aproape de orizont',
       body: 'La maxim se află la doar {{altitude}} înălțime, spre {{direction}}. O clădire, un copac sau un deal îl pot ascunde.',
       atHorizon:
         'La maxim Soarele este la orizont sau sub el. Ai nevoie de o vedere complet liberă spre {{direction}}.',

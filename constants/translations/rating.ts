@@ -72,7 +72,7 @@ export const rating = defineTranslations({
       lowScore: 'Es total, pero otros lugares ofrecen más.',
       notTotal:
         'Aquí el Sol nunca queda cubierto del todo. Solo reciben distintivo los lugares de la franja de totalidad.',
-      atEdge: 'Tan cerca del borde de la franja, puede que no llegue a haber totalidad.',
+      atEdge: 'Tan cerca del límite de la franja, puede que no llegue a haber totalidad.',
       sunHidden: 'Según el mapa del relieve, el Sol queda tras el horizonte durante la totalidad.',
       unknownCloud:
         'No hay historial de nubes para un lugar tan remoto, así que recibe la nota más baja en vez de una suposición.',
@@ -87,7 +87,7 @@ export const rating = defineTranslations({
         'La pega son las nubes: {{duration}} de totalidad, pero un {{cloud}} de nubosidad media.',
       clearance:
         'La pega es el Sol bajo: {{duration}} de totalidad, pero a solo {{clearance}} sobre el horizonte.',
-      margin: 'La pega es el borde: está solo {{margin}} dentro de la franja.',
+      margin: 'La pega es el límite: está solo {{margin}} dentro de la franja.',
     },
     factor: {
       duration: 'Totalidad',
@@ -109,8 +109,8 @@ export const rating = defineTranslations({
       },
       highSun: 'Sin datos del relieve, pero el Sol está alto',
       noSkyline: 'Sol a {{altitude}}, horizonte desconocido',
-      safeMargin: 'Bien lejos del borde',
-      thinMargin: 'Cerca del borde: cada kilómetro hacia dentro suma tiempo',
+      safeMargin: 'Bien lejos del límite',
+      thinMargin: 'Cerca del límite: cada kilómetro hacia dentro suma tiempo',
     },
   },
   pt: {
@@ -170,12 +170,12 @@ export const rating = defineTranslations({
     },
   },
   ro: {
-    badge: { best: 'Loc de top', great: 'Loc grozav' },
+    badge: { best: 'Loc de top', great: 'Loc foarte bun' },
     quality: 'Calitate: {{quality}} din {{max}}',
     title: {
       best: 'De ce este un loc de top',
-      great: 'De ce este un loc grozav',
-      none: 'De ce nu are insignă',
+      great: 'De ce este un loc foarte bun',
+      none: 'De ce nu este recomandat',
     },
     verdict: {
       best: 'Printre cele mai bune locuri din țara sa.',
@@ -183,7 +183,7 @@ export const rating = defineTranslations({
       cloudyGreat: 'Merită din plin drumul, deși este prea noros pentru un loc de top.',
       lowScore: 'Eclipsa este totală, dar alte locuri oferă mai mult.',
       notTotal:
-        'Aici Soarele nu este acoperit complet. Doar locurile din banda de totalitate primesc insignă.',
+        'Aici Soarele nu este acoperit complet. Doar locurile din banda de totalitate sunt recomandate.',
       atEdge: 'Atât de aproape de marginea benzii, totalitatea poate lipsi cu totul.',
       sunHidden:
         'După harta reliefului, Soarele este în spatele orizontului în timpul totalității.',

@@ -39,7 +39,7 @@ export const skyline = defineTranslations({
   pt: {
     title: 'O Sol e o horizonte',
     drawing:
-      'Trajeto do Sol durante o eclipse. No máximo, a altura é de {{altitude}}, a {{direction}}.',
+      'Trajeto do Sol durante o eclipse. No máximo do eclipse, a altura é de {{altitude}}, a {{direction}}.',
     label: {
       hidden: 'O relevo tapa o Sol: chega aos {{skyline}} e o Sol está apenas a {{altitude}}',
       marginal:
@@ -69,8 +69,8 @@ export const skyline = defineTranslations({
       lowLand: 'Orizont jos spre {{direction}}, cu Soarele la {{altitude}}',
     },
     caveat:
-      'Harta reliefului nu include clădiri, copaci sau pante apropiate. Verifică priveliștea când ajungi.',
+      'Harta reliefului nu include clădiri, copaci sau pante apropiate. Verifică vizibilitatea când ajungi.',
     noData:
-      'Nu există date de relief pentru acest loc, așa că orizontul apare plat. Verifică priveliștea când ajungi.',
+      'Nu există date de relief pentru acest loc, așa că orizontul apare plat. Verifică vizibilitatea când ajungi.',
   },
 });

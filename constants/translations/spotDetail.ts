@@ -20,7 +20,7 @@ export const spotDetail = defineTranslations({
       drawing: 'A cross-section of the path of totality, with this place marked',
       centralLine: 'Central line',
       toCentralLine: 'To the central line',
-      edge: { inside: 'Inside the edge', outside: 'Outside the path' },
+      edge: { inside: 'To the edge', outside: 'Outside the path' },
       gain: {
         inside: 'Totality lasts {{duration}} on the central line, {{gain}} longer than here.',
         outside:
@@ -48,7 +48,7 @@ export const spotDetail = defineTranslations({
       drawing: 'Un corte de la franja de totalidad, con este lugar señalado',
       centralLine: 'Línea de centralidad',
       toCentralLine: 'Hasta la línea de centralidad',
-      edge: { inside: 'Dentro del límite', outside: 'Fuera de la franja' },
+      edge: { inside: 'Hasta el límite', outside: 'Fuera de la franja' },
       gain: {
         inside: 'En la línea de centralidad la totalidad dura {{duration}}, {{gain}} más que aquí.',
         outside:
@@ -76,7 +76,7 @@ export const spotDetail = defineTranslations({
       drawing: 'Um corte da faixa de totalidade, com este local assinalado',
       centralLine: 'Linha central',
       toCentralLine: 'Até à linha central',
-      edge: { inside: 'Dentro do limite', outside: 'Fora da faixa' },
+      edge: { inside: 'Até ao limite', outside: 'Fora da faixa' },
       gain: {
         inside: 'Na linha central a totalidade dura {{duration}}, mais {{gain}} do que aqui.',
         outside: 'A totalidade começa no limite da faixa e chega a {{duration}} na linha central.',

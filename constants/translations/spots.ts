@@ -49,7 +49,7 @@ export const spots = defineTranslations({
     sort: {
       quality: 'Calidad',
       duration: 'Duración',
-      weather: 'Tiempo',
+      weather: 'Nubes',
       distance: 'Distancia',
       altitude: 'Altura del Sol',
     },
@@ -91,7 +91,7 @@ export const spots = defineTranslations({
     sort: {
       quality: 'Qualidade',
       duration: 'Duração',
-      weather: 'Tempo',
+      weather: 'Nuvens',
       distance: 'Distância',
       altitude: 'Altura do Sol',
     },
