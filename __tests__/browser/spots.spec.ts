@@ -25,7 +25,7 @@ async function selectCountry(page: Page, name: string): Promise<void> {
 }
 
 function parseDurationS(text: string): number {
-  const [, minutes = '0', seconds] = /(?:(\d+)m )?(\d+)s/.exec(text)!;
+  const [, minutes = '0', seconds] = /(?:(\d+)m\s)?(\d+)s/.exec(text)!;
   return 60 * Number(minutes) + Number(seconds);
 }
 
@@ -143,7 +143,7 @@ test('someone in Seville learns that 98% is not totality and where to go', async
   await expect(page.getByTestId('nearest-totality')).toContainText(
     'Even with 98% covered there is no corona and no darkness',
   );
-  await expect(page.getByTestId('destination-nearest')).toContainText(/2m \d\ds.*\d\d\skm south/);
+  await expect(page.getByTestId('destination-nearest')).toContainText(/2m\s\d\ds.*\d\d\skm south/);
 
   await page.getByTestId('destination-recommended').click();
   await expect(page.getByTestId('rating-card')).toContainText('Why it is a Great Spot');

@@ -8,7 +8,7 @@ const DATE_PATTERNS = {
   monthInitial: 'LLLLL',
 };
 const IBERIAN_DATE_PATTERNS = { ...DATE_PATTERNS, long: "d 'de' MMMM 'de' yyyy" };
-const DURATIONS = { seconds: '{{seconds}}s', minutesSeconds: '{{minutes}}m {{seconds}}s' };
+const DURATIONS = { seconds: '{{seconds}}s', minutesSeconds: '{{minutes}}m\u00A0{{seconds}}s' };
 
 export const format = defineTranslations({
   en: {

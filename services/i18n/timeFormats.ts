@@ -44,7 +44,7 @@ export function createTimeFormats({ language, timeFormat }: LocaleSettings, t: T
       formatDate(Date.parse(eventId), 0, style),
     formatTime: (timeMs: number, utcOffsetMin: number, precision: TimePrecision = 'minute') =>
       formatAtOffset(timeMs, utcOffsetMin, TIME_PATTERNS[timeFormat][precision]),
-    /** "4m 39s" */
+    /** "4m 39s", with a non-breaking space. */
     formatDuration: (durationS: number): string => {
       const minutes = Math.floor(Math.round(durationS) / 60);
       const seconds = Math.round(durationS) % 60;

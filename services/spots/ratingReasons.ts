@@ -131,11 +131,9 @@ export function formatRatingReason(formatter: Formatter, observation: Observatio
   if (rating.exclusion) return t(`rating.verdict.${rating.exclusion}`);
 
   const { durationS, cloudPct, clearanceDeg, marginKm } = rating.factors;
-  const formatUnbrokenDuration = (seconds: number) =>
-    formatDuration(seconds).replace(' ', '\u00A0');
   const tradeOff = t(`rating.tradeOff.${getTradeOff(rating)}`, {
-    duration: formatUnbrokenDuration(durationS ?? 0),
-    longest: formatUnbrokenDuration(getLongestDurationS(observation.eventId)),
+    duration: formatDuration(durationS ?? 0),
+    longest: formatDuration(getLongestDurationS(observation.eventId)),
     cloud: formatPercent(cloudPct ?? 0),
     clearance: formatClearance(formatter, clearanceDeg ?? 0),
     margin: formatDistance(marginKm),

@@ -35,8 +35,8 @@ test.each([
 });
 
 test.each([
-  [380.9, '6m 21s'],
-  [119.6, '2m 00s'],
+  [380.9, '6m\u00A021s'],
+  [119.6, '2m\u00A000s'],
   [27.9, '28s'],
 ])('a duration of %f s reads %s', (durationS, expected) => {
   expect(english.formatDuration(durationS)).toBe(expected);
