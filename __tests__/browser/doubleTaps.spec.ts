@@ -48,3 +48,10 @@ test('Save creates one spot', async ({ page }) => {
   await page.goto('/spots');
   await expect(page.getByTestId('spot-row').filter({ hasText: 'Ridge' })).toHaveCount(1);
 });
+
+test('Back closes one screen', async ({ page }) => {
+  await openComparisonSearch(page);
+  await tapTwice(page.getByTestId('search-screen').getByRole('button', { name: 'Back' }));
+  await expect(page.getByTestId('search-screen')).toHaveCount(0);
+  await expect(page.getByTestId('compare-screen')).toBeVisible();
+});

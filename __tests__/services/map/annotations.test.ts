@@ -77,7 +77,7 @@ test("towns and countries are named in the user's language", () => {
 });
 
 test('lines carry their duration or coverage', () => {
-  expect(listTexts(SEVILLE, 7)).toEqual(expect.arrayContaining(['4m 00s', '95%']));
+  expect(listTexts(SEVILLE, 7)).toEqual(expect.arrayContaining(['4m\u00A000s', '95%']));
 });
 
 test('the selected place hides a recommendation at the same point', () => {

@@ -120,7 +120,7 @@ describe.each(FAMILIES)('%s', (family) => {
 test('the medium family adds the verdict and the local time', async () => {
   expect(listTexts(await renderNodes(TOTAL, JANUARY, 'systemMedium'))).toEqual([
     'Tarifa',
-    'Total · 4m 39s',
+    'Total · 4m\u00A039s',
     'Totality in',
     '205',
     'days',

@@ -22,7 +22,7 @@ describe('a total place', () => {
   test('counts whole days to totality and names its date and time', () => {
     expect(getEntry(timeline, '2027-01-08T12:00:00Z').snapshot).toMatchObject({
       status: 'Total',
-      statusSuffix: ' · 4m 39s',
+      statusSuffix: ' · 4m\u00A039s',
       phaseLabel: 'Totality in',
       value: '205',
       unit: 'days',
