@@ -23,6 +23,7 @@ export function PreferencesCard() {
       <Column gap="sm">
         <Text variant="bodyStrong">{t('more.appearance')}</Text>
         <SegmentedControl
+          isFullWidth
           label={t('more.appearance')}
           options={THEME_PREFERENCES.map((value) => ({ value, label: t(`more.theme.${value}`) }))}
           value={useSetting('theme')}
@@ -36,6 +37,7 @@ export function PreferencesCard() {
       <Column gap="sm">
         <Text variant="bodyStrong">{t('more.timeFormat')}</Text>
         <SegmentedControl
+          isFullWidth
           label={t('more.timeFormat')}
           options={TIME_FORMATS.map((value) => ({ value, label: `${value} h` }))}
           value={useSetting('timeFormat')}
