@@ -82,7 +82,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     './services/widget/plugin/withIosWidget.ts',
     './services/widget/plugin/withAndroidWidget.ts',
     ['expo-splash-screen', { image: './assets/emblem.png', imageWidth: 200, backgroundColor }],
