@@ -2,6 +2,7 @@ import { NEARBY_RADIUS_KM } from '../../constants/weather';
 import { getBearingDeg, getDistanceKm } from '../geo/sphere';
 import type { Observation } from '../places/observation';
 import { listShortlistTowns, rateSpot } from '../spots/recommendedSpots';
+import { getTravelNotice } from '../spots/travelNotices';
 import type { CloudOutlooks, ForecastOutlook } from './cloudOutlook';
 
 /** A smaller difference is within a forecast's error and does not justify a journey. */
@@ -18,13 +19,13 @@ export interface ForecastSpot extends NearbySpot {
   outlook: ForecastOutlook;
 }
 
-/** The other recommended spots within NEARBY_RADIUS_KM from which totality can be seen. */
+/** The other recommended spots within NEARBY_RADIUS_KM with visible totality and no travel notice. */
 export function listNearbySpots({ eventId, place }: Observation): NearbySpot[] {
   return listShortlistTowns(eventId).flatMap((town) => {
     const distanceKm = getDistanceKm(place, town);
     if (town.key === place.key || distanceKm > NEARBY_RADIUS_KM) return [];
     const { observation, rating } = rateSpot(eventId, town);
-    if (rating.exclusion !== null) return [];
+    if (rating.exclusion !== null || getTravelNotice(town) !== null) return [];
     return { observation, distanceKm, bearingDeg: getBearingDeg(place, town) };
   });
 }
@@ -37,7 +38,7 @@ export function listForecastSpots(spots: NearbySpot[], outlooks: CloudOutlooks):
   });
 }
 
-/** The spots with clearly less cloud than `cloudPct`. Among similarly clear ones the nearest leads. */
+/** The spots with clearly less cloud than `cloudPct`. Among similarly clear ones the nearest is first. */
 export function selectClearerSpots(spots: ForecastSpot[], cloudPct: number): ForecastSpot[] {
   const minCloudPct = Math.min(...spots.map(({ outlook }) => outlook.cloudPct));
   const getTier = ({ outlook }: ForecastSpot) =>

@@ -55,3 +55,11 @@ test('similarly clear spots are ordered by distance, ahead of cloudier ones', ()
     ]),
   ).toEqual([40, 150, 10]);
 });
+
+test.each([
+  ['Mecca', 'Jeddah'],
+  ['Saada', 'Abha'],
+])('%s has a travel notice, so it is not suggested from %s', (excludedName, originName) => {
+  const spots = listNearbySpots(getObservation('2027-08-02', findTown(originName)));
+  expect(spots.map(({ observation }) => observation.place)).not.toContain(findTown(excludedName));
+});
