@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 
+import { PassedCard } from '../components/eclipse/PassedCard';
 import { useCountdownTarget } from '../components/eclipse/useCountdown';
-import { PassedCard } from '../components/home/PassedCard';
 import { useSelection } from '../components/plans/useSelection';
 import { PhaseChoices } from '../components/reminders/PhaseChoices';
 import { ReminderPlanner } from '../components/reminders/ReminderPlanner';

@@ -31,3 +31,11 @@ test('the countdown follows the clock through the eclipse', async ({ page }) => 
   await setClock(page, '2027-08-02T10:01:00Z');
   await expect(page.getByText('Eclipse passed')).toBeVisible();
 });
+
+test('Home links to Live from the eve of the eclipse until it has passed', async ({ page }) => {
+  const liveButton = page.getByRole('button', { name: 'Follow it live' });
+  await openApp(page, { town: 'Tarifa', time: '2027-08-01T18:00:00Z' });
+  await expect(liveButton).toBeVisible();
+  await setClock(page, '2027-08-02T10:01:00Z');
+  await expect(liveButton).toHaveCount(0);
+});

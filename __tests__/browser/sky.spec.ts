@@ -129,3 +129,10 @@ for (const [name, testId] of [
     await expect(page.getByTestId(testId)).toBeVisible();
   });
 }
+
+test('on the eve of the eclipse, Sky has no link to itself', async ({ page }) => {
+  await openSky(page, TARIFA, Date.parse('2027-08-01T18:00:00Z'));
+  const sky = page.getByTestId('sky-screen');
+  await expect(sky.getByTestId('countdown')).toBeVisible();
+  await expect(sky.getByRole('button', { name: 'Follow it live' })).toHaveCount(0);
+});

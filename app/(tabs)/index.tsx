@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ContactTable } from '../../components/eclipse/ContactTable';
+import { Countdown } from '../../components/eclipse/Countdown';
 import { EdgeNotice } from '../../components/eclipse/EdgeNotice';
 import { LowSunNotice } from '../../components/eclipse/LowSunNotice';
 import { NotVisibleNotice } from '../../components/eclipse/NotVisibleNotice';
 import { PlaceHero } from '../../components/eclipse/PlaceHero';
-import { HomeCountdown } from '../../components/home/HomeCountdown';
 import { HomeLinks } from '../../components/home/HomeLinks';
 import { HomeStats } from '../../components/home/HomeStats';
+import { LiveButton } from '../../components/home/LiveButton';
 import { MapThumbnail } from '../../components/map/MapThumbnail';
 import { EventSelector } from '../../components/plans/EventSelector';
 import { useSelection } from '../../components/plans/useSelection';
@@ -32,7 +33,8 @@ export default function HomeRoute() {
         <EventSelector />
       </Row>
       <PlaceHero observation={observation} onChangePlace={openSearch} />
-      <HomeCountdown circumstances={circumstances} />
+      <Countdown circumstances={circumstances} />
+      <LiveButton circumstances={circumstances} />
       <EdgeNotice observation={observation} />
       <LowSunNotice
         circumstances={circumstances}

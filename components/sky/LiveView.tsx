@@ -3,9 +3,9 @@ import Play from 'lucide-react-native/icons/play';
 
 import type { LiveState } from '../../services/eclipseDay/liveState';
 import { ContactTable } from '../eclipse/ContactTable';
+import { Countdown } from '../eclipse/Countdown';
 import { useCountdownTarget } from '../eclipse/useCountdown';
 import { PositionNotice } from '../eclipseDay/PositionNotice';
-import { HomeCountdown } from '../home/HomeCountdown';
 import { useFormatter } from '../root/LocaleProvider';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
@@ -64,7 +64,7 @@ export function LiveView({ live, onOpenPreview, ...viewProps }: Props) {
       </SceneFrame>
       <SkyPanel>
         {!hasPassed && <LiveStart observation={observation} />}
-        <HomeCountdown circumstances={observation.circumstances} />
+        <Countdown circumstances={observation.circumstances} />
         <Button
           icon={Play}
           variant={hasPassed ? 'secondary' : 'primary'}

@@ -18,6 +18,10 @@ export function getFinalDayStartMs(circumstances: VisibleCircumstances): number 
   return circumstances.c1 - MS_PER_DAY;
 }
 
+export function hasFinalDayStarted(circumstances: Circumstances, nowMs: number): boolean {
+  return circumstances.status !== 'none' && nowMs >= getFinalDayStartMs(circumstances);
+}
+
 /** The start of visible totality, or the visible maximum at a partial location. */
 export function getMainMilestone({ c2, milestones, visiblePeak }: VisibleCircumstances): Milestone {
   const totalityStart = milestones.find(

@@ -3,6 +3,7 @@ export {
   getCountdown,
   getFinalDayStartMs,
   getMainMilestone,
+  hasFinalDayStarted,
   splitRemainingTime,
 } from './countdown';
 export { getDefaultEventId, getEventEndMs, getNextEventId } from './events';

@@ -9,6 +9,7 @@ import {
   getEventEndMs,
   getFinalDayStartMs,
   getNextEventId,
+  hasFinalDayStarted,
   type Circumstances,
   type Milestone,
 } from '../eclipse';
@@ -52,10 +53,6 @@ function getUpcomingMilestone({ circumstances }: Observation, nowMs: number): Mi
   return countdown.kind === 'counting' ? countdown.target : null;
 }
 
-function hasFinalDayStarted({ circumstances }: Observation, nowMs: number): boolean {
-  return circumstances.status !== 'none' && nowMs >= getFinalDayStartMs(circumstances);
-}
-
 /** A later event takes over on its final day, even when a past event is still selected. */
 export function getWidgetState(
   observations: Observations,
@@ -65,7 +62,8 @@ export function getWidgetState(
   const selectedEventId = eventOverride ?? getDefaultEventId(nowMs);
   const observation =
     Object.values(observations).findLast(
-      (candidate) => candidate.eventId > selectedEventId && hasFinalDayStarted(candidate, nowMs),
+      (candidate) =>
+        candidate.eventId > selectedEventId && hasFinalDayStarted(candidate.circumstances, nowMs),
     ) ?? observations[selectedEventId];
   const state = getEventState(observation, nowMs);
   const nextEventId =

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { padTwoDigits } from '../../services/i18n/timeFormats';
-import { useRemainingTime } from '../eclipse/useCountdown';
-import { useIsNarrowWindow } from '../eclipse/useIsNarrowWindow';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { useRemainingTime } from './useCountdown';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 function CountdownUnit({ value, label }: { value: string; label: string }) {
   const isNarrow = useIsNarrowWindow();
