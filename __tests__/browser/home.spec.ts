@@ -39,3 +39,17 @@ test('Home links to Live from the eve of the eclipse until it has passed', async
   await setClock(page, '2027-08-02T10:01:00Z');
   await expect(liveButton).toHaveCount(0);
 });
+
+test('the glasses rule is shown with the countdown from C1 to C4', async ({ page }) => {
+  await openApp(page, { town: 'Tarifa' });
+  for (const [time, expectedCount] of [
+    ['07:41', 1],
+    ['07:40', 0],
+    ['08:48', 1],
+    ['10:01', 0],
+    ['10:00', 1],
+  ] as const) {
+    await setClock(page, `2027-08-02T${time}:00Z`, 0);
+    await expect(page.getByText('Glasses on while any Sun shows')).toHaveCount(expectedCount);
+  }
+});
