@@ -53,3 +53,11 @@ test('the glasses rule is shown with the countdown from C1 to C4', async ({ page
     await expect(page.getByText('Glasses on while any Sun shows')).toHaveCount(expectedCount);
   }
 });
+
+test('the altitude agrees with the contact table when maximum is just before sunset', async ({
+  page,
+}) => {
+  await openApp(page, { town: 'Warsaw', event: '2026-08-12' });
+  await expect(page.getByTestId('stat-altitude')).toHaveText('0°Sun altitude');
+  await expect(page.getByTestId('contact-max')).not.toContainText('below horizon');
+});

@@ -52,9 +52,9 @@ export function createPlanningColumns(formatter: Formatter, eventId: EventId): T
       id: 'altitude',
       label: t('eclipse.sunAltitude'),
       createCell: (row) =>
-        row.observation.circumstances.sunAltMaxDeg < 0
-          ? { value: NO_VALUE, detail: t('eclipse.belowHorizon') }
-          : createMetricCell(row, 'altitudeDeg', formatDegrees, ZENITH_DEG),
+        row.observation.circumstances.isSunUpAtMax
+          ? createMetricCell(row, 'altitudeDeg', formatDegrees, ZENITH_DEG)
+          : { value: NO_VALUE, detail: t('eclipse.belowHorizon') },
     },
     {
       id: 'clear-sky',
@@ -75,8 +75,7 @@ export function createMaximumColumns(formatter: Formatter): TableColumn[] {
         value: circumstances.max === null ? NO_VALUE : formatTime(circumstances.max, utcOffsetMin),
         detail: joinDetails(
           formatUtcOffset(utcOffsetMin),
-          circumstances.milestones.some(({ id, isVisible }) => id === 'max' && !isVisible) &&
-            t('eclipse.belowHorizon'),
+          circumstances.max !== null && !circumstances.isSunUpAtMax && t('eclipse.belowHorizon'),
         ),
       }),
     },

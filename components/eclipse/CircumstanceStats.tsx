@@ -10,8 +10,8 @@ interface Props {
 }
 
 export function CircumstanceStats({ circumstances, extraStats = [] }: Props) {
-  const { t, formatDuration, formatDegrees, formatAzimuth } = useFormatter();
-  const { durationS, sunAltMaxDeg, sunAzMaxDeg } = circumstances;
+  const { t, formatDuration, formatSunAltitude, formatAzimuth } = useFormatter();
+  const { durationS, isSunUpAtMax, sunAzMaxDeg } = circumstances;
   const stats = [
     {
       value: durationS === null ? NO_VALUE : formatDuration(durationS),
@@ -19,8 +19,8 @@ export function CircumstanceStats({ circumstances, extraStats = [] }: Props) {
       testID: 'stat-duration',
     },
     {
-      value: formatDegrees(sunAltMaxDeg),
-      label: t(sunAltMaxDeg < 0 ? 'eclipse.belowHorizon' : 'eclipse.sunAltitude'),
+      value: formatSunAltitude(circumstances),
+      label: t(isSunUpAtMax ? 'eclipse.sunAltitude' : 'eclipse.belowHorizon'),
       testID: 'stat-altitude',
     },
     { value: formatAzimuth(sunAzMaxDeg), label: t('eclipse.azimuth'), testID: 'stat-azimuth' },

@@ -2,7 +2,6 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Ellipse, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { HORIZON_ALTITUDE_DEG } from '../../constants/eclipses';
 import { RADII, SKY_COLORS, THEMES } from '../../constants/theme';
 import { getSkyGeometry, type SkyGeometry } from '../../services/eclipse';
 import { getVisibleSunPath } from '../../services/eclipse/crescent';
@@ -78,7 +77,7 @@ export function EclipseDrawing({ observation, size }: { observation: Observation
   const { visiblePeak } = circumstances;
   const geometry = visiblePeak && getSkyGeometry(eventId, place, visiblePeak.timeMs);
   const isTotal = circumstances.status === 'total';
-  const hasHorizon = circumstances.sunAltMaxDeg <= HORIZON_ALTITUDE_DEG;
+  const hasHorizon = !circumstances.isSunUpAtMax;
   const isFramed = useThemeName() === 'daylight' || hasHorizon || !isTotal;
   const extent = isTotal && isFramed ? FRAMED_TOTALITY_EXTENT : EXTENT;
 

@@ -1,7 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
-import { HORIZON_ALTITUDE_DEG } from '../../constants/eclipses';
 import type { Circumstances } from '../../services/eclipse';
 import type { ButtonAction } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -14,7 +13,7 @@ export function NotVisibleNotice({
   action?: ButtonAction;
 }) {
   const { t } = useTranslation();
-  const reason = circumstances.sunAltMaxDeg <= HORIZON_ALTITUDE_DEG ? 'night' : 'outsideShadow';
+  const reason = circumstances.isSunUpAtMax ? 'outsideShadow' : 'night';
   return (
     <Notice
       tone="info"

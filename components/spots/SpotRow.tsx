@@ -65,7 +65,7 @@ export const SpotRow = memo(function SpotRow({
   const { eventId, place, circumstances } = observation;
   const { badge, quality } = getRating(observation);
   const warning = formatSpotWarning(formatter, observation);
-  const altitude = formatter.formatDegrees(circumstances.sunAltMaxDeg);
+  const altitude = formatter.formatSunAltitude(circumstances);
   return (
     <View style={styles.row} testID="spot-row">
       <Card onPress={() => openSpot(eventId, place)} style={styles.card}>
@@ -98,9 +98,9 @@ export const SpotRow = memo(function SpotRow({
           <Fact
             icon={Sun}
             text={
-              circumstances.sunAltMaxDeg < 0
-                ? t('eclipse.belowHorizon')
-                : t('spots.altitude', { altitude })
+              circumstances.isSunUpAtMax
+                ? t('spots.altitude', { altitude })
+                : t('eclipse.belowHorizon')
             }
           />
           <QualityDots quality={quality} />

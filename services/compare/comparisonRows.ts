@@ -34,12 +34,12 @@ function roundKnownValue(value: number | null): number | null {
 
 function measureMetrics(observation: Observation, outlooks: CloudOutlooks): MetricValues {
   const { eventId, place, circumstances } = observation;
-  const { status, durationS, sunAltMaxDeg } = circumstances;
+  const { status, durationS, sunAltMaxDeg, isSunUpAtMax } = circumstances;
   const cloudPct = roundKnownValue(getEventMonthCloudPct(eventId, place));
   return {
     quality: status === 'total' ? getRating(observation).quality : null,
     durationS: roundKnownValue(durationS),
-    altitudeDeg: status === 'none' || sunAltMaxDeg < 0 ? null : Math.round(sunAltMaxDeg),
+    altitudeDeg: status === 'none' || !isSunUpAtMax ? null : Math.round(Math.max(0, sunAltMaxDeg)),
     clearSkyPct: status === 'none' || cloudPct === null ? null : 100 - cloudPct,
     forecastCloudPct: roundKnownValue(outlooks.get(place.key)?.cloudAtMaxPct ?? null),
   };

@@ -90,6 +90,7 @@ export function localCircumstances(eventId: EventId, observer: Observer): Circum
     obscuration: getObscuration(maximum),
     sunAltMaxDeg: getSunAltitudeDeg(model, maximum),
     sunAzMaxDeg: getSunAzimuthDeg(model, maximum),
+    isSunUpAtMax: isSunUp(model, maximum),
     visibleObscuration: 0,
     visiblePeak: null,
     sureWindow: null,

@@ -24,6 +24,8 @@ interface BaseCircumstances {
   obscuration: number;
   sunAltMaxDeg: number;
   sunAzMaxDeg: number;
+  /** True when `sunAltMaxDeg` is above HORIZON_ALTITUDE_DEG. */
+  isSunUpAtMax: boolean;
   /** The largest covered fraction of the Sun's area while the Sun is up, 0..1. */
   visibleObscuration: number;
   /** True when the lunar limb could decide between total and partial. */

@@ -62,6 +62,9 @@ export function createFormatter(settings: LocaleSettings) {
       countryCode === null
         ? t('format.atSea')
         : (COUNTRY_NAMES[countryCode]?.[language] ?? countryCode),
+    /** The altitude at maximum. A Sun that is up never reads as negative. */
+    formatSunAltitude: ({ sunAltMaxDeg, isSunUpAtMax }: Circumstances): string =>
+      numbers.formatDegrees(isSunUpAtMax ? Math.max(0, sunAltMaxDeg) : sunAltMaxDeg),
     /** "99 km south" */
     formatDisplacement: (distanceKm: number, bearingDeg: number): string =>
       t('format.displacement', {

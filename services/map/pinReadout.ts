@@ -39,9 +39,9 @@ function getGain(formatter: Formatter, pin: Observation, reference: Observation)
 }
 
 function listStats(formatter: Formatter, pin: Observation) {
-  const { t, formatCompassPoint, formatDegrees, formatDistance, formatTime } = formatter;
+  const { t, formatCompassPoint, formatSunAltitude, formatDistance, formatTime } = formatter;
   const { circumstances, utcOffsetMin } = pin;
-  const { visiblePeak, sunAltMaxDeg } = circumstances;
+  const { visiblePeak, isSunUpAtMax } = circumstances;
   const position = getPathPosition(pin);
   const centralLine = position?.centralLine;
   return [
@@ -50,8 +50,8 @@ function listStats(formatter: Formatter, pin: Observation) {
       value: visiblePeak ? formatTime(visiblePeak.timeMs, utcOffsetMin, 'second') : NO_VALUE,
     },
     {
-      label: t(visiblePeak && sunAltMaxDeg < 0 ? 'eclipse.belowHorizon' : 'eclipse.sunAltitude'),
-      value: visiblePeak ? formatDegrees(sunAltMaxDeg) : NO_VALUE,
+      label: t(visiblePeak && !isSunUpAtMax ? 'eclipse.belowHorizon' : 'eclipse.sunAltitude'),
+      value: visiblePeak ? formatSunAltitude(circumstances) : NO_VALUE,
     },
     {
       label: t('map.pin.toCentralLine'),

@@ -1,5 +1,4 @@
 /** Reduces eclipse geometry to coloured disks, the one shape that every widget host can draw. */
-import { HORIZON_ALTITUDE_DEG } from '../../constants/eclipses';
 import { SKY_COLORS } from '../../constants/theme';
 import { WIDGET_COLORS, WIDGET_CORONA_EXTENT, WIDGET_SKY_COLORS } from '../../constants/widget';
 import { getSkyGeometry, type Milestone, type SkyGeometry } from '../eclipse';
@@ -59,14 +58,14 @@ export function createEclipseDrawing({
   place,
   circumstances,
 }: Observation): WidgetDrawing {
-  const { status, visiblePeak, sunAltMaxDeg } = circumstances;
+  const { status, visiblePeak, isSunUpAtMax } = circumstances;
   const geometry = visiblePeak && getSkyGeometry(eventId, place, visiblePeak.timeMs);
   if (geometry && status === 'total') {
     const moon = createMoon(geometry, 1 / WIDGET_CORONA_EXTENT, SKY_COLORS.moon);
     return { hasCorona: true, clipRadius: 1, disks: [moon] };
   }
 
-  const hasHorizon = sunAltMaxDeg <= HORIZON_ALTITUDE_DEG;
+  const hasHorizon = !isSunUpAtMax;
   if (hasHorizon && !geometry) return createNightDrawing();
 
   const skyColor = hasHorizon ? WIDGET_SKY_COLORS.dusk : WIDGET_SKY_COLORS.day;

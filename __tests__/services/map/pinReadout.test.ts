@@ -35,3 +35,10 @@ test('a pin that sees no eclipse has no figures', () => {
   const { stats } = readPin(createPointPlace({ lat: -40, lon: -150 }));
   expect(stats.map(({ value }) => value)).toEqual(['—', '—', '—', '—']);
 });
+
+test('a Sun between −0.833° and 0° is reported at 0°, not below the horizon', () => {
+  expect(readPin(findTown('Warsaw'), 'Palma', '2026-08-12').stats[1]).toEqual({
+    label: 'Sun altitude',
+    value: '0°',
+  });
+});

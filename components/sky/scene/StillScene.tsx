@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
-import { HORIZON_ALTITUDE_DEG } from '../../../constants/eclipses';
 import { SKY_COLORS, THEMES } from '../../../constants/theme';
 import { getSkyGeometry } from '../../../services/eclipse';
 import type { Observation } from '../../../services/places/observation';
@@ -25,7 +24,7 @@ export function StillScene({
   contact,
 }: Props) {
   const contactMs = circumstances[contact];
-  if (contactMs === null && circumstances.sunAltMaxDeg <= HORIZON_ALTITUDE_DEG) {
+  if (contactMs === null && !circumstances.isSunUpAtMax) {
     return (
       <>
         <HorizonBand kind="twilight" layout={layout} />
