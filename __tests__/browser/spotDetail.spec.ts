@@ -101,3 +101,11 @@ test('choosing a place from Spots leads to Home', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
   await expect(page.getByTestId('place-name')).toHaveText('Luxor');
 });
+
+test('the selected place is still marked as selected after it is saved', async ({ page }) => {
+  await openApp(page, { town: 'Tarifa', path: TARIFA_PATH });
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Save/ }).click();
+  await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeVisible();
+  await expect(page.getByText('This is your place')).toBeVisible();
+});

@@ -6,7 +6,7 @@ import Svg from 'react-native-svg';
 import { createSpotParams } from '../../services/links/spotLink';
 import { buildThumbnail } from '../../services/map/thumbnail';
 import type { Observation } from '../../services/places/observation';
-import { useOptionalSelection } from '../plans/useSelection';
+import { useIsSelected } from '../plans/useIsSelected';
 import { useFormatter } from '../root/LocaleProvider';
 import { Card } from '../ui/Card';
 import { useElementSize, type Size } from '../ui/useElementSize';
@@ -33,10 +33,9 @@ export function MapThumbnail({ observation }: { observation: Observation }) {
   const { t, formatPlaceName } = useFormatter();
   const router = useRouter();
   const colors = useMapColors();
-  const selection = useOptionalSelection();
+  const isSelected = useIsSelected(observation);
   const [size, handleLayout] = useElementSize();
   const { eventId, place } = observation;
-  const isSelected = selection?.eventId === eventId && selection.place.key === place.key;
   const params = isSelected ? {} : createSpotParams(eventId, place);
   return (
     <Card

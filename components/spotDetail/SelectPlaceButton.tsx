@@ -4,10 +4,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
 import type { Observation } from '../../services/places/observation';
+import { useIsSelected } from '../plans/useIsSelected';
 import { useEventId } from '../plans/useSelection';
 import { useDatabase } from '../root/appContext';
 import { Button } from '../ui/Button';
-import { useIsSelected } from './useIsSelected';
 
 /** Selects the place and its event, then shows them on Home. */
 export function SelectPlaceButton({ observation }: { observation: Observation }) {

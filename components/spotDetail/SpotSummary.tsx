@@ -6,12 +6,12 @@ import { CircumstanceStats } from '../eclipse/CircumstanceStats';
 import { EdgeNotice } from '../eclipse/EdgeNotice';
 import { LowSunNotice } from '../eclipse/LowSunNotice';
 import { NotVisibleNotice } from '../eclipse/NotVisibleNotice';
+import { useIsSelected } from '../plans/useIsSelected';
 import { NearestTotalityCard } from '../spots/NearestTotalityCard';
 import { RatingCard } from '../spots/RatingCard';
 import { TravelNotices } from '../spots/TravelNotices';
 import { CloudStatCredit } from '../weather/CloudStatCredit';
 import { useCloudStat } from '../weather/useCloudStat';
-import { useIsSelected } from './useIsSelected';
 
 /** Whether the place is worth the trip: warnings first, then its figures and rating. */
 export function SpotSummary({ observation }: { observation: Observation }) {
