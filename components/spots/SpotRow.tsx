@@ -95,14 +95,16 @@ export const SpotRow = memo(function SpotRow({
         )}
         <Row isWrapping style={[styles.wrappingRow, styles.facts]}>
           <Fact icon={Cloud} text={formatCloudFigure(formatter, outlook, isAmongForecasts)} />
-          <Fact
-            icon={Sun}
-            text={
-              circumstances.isSunUpAtMax
-                ? t('spots.altitude', { altitude })
-                : t('eclipse.belowHorizon')
-            }
-          />
+          {circumstances.status !== 'none' && (
+            <Fact
+              icon={Sun}
+              text={
+                circumstances.isSunUpAtMax
+                  ? t('spots.altitude', { altitude })
+                  : t('eclipse.belowHorizon')
+              }
+            />
+          )}
           <QualityDots quality={quality} />
         </Row>
       </Card>

@@ -6,7 +6,7 @@ import type { Place } from '../../database/place';
 import { findComparedPlace } from '../../services/compare/comparison';
 import { joinDetails } from '../../services/i18n/formatter';
 import type { Observation } from '../../services/places/observation';
-import type { CloudOutlooks } from '../../services/weather/cloudOutlook';
+import { getWeatherSortKey, type CloudOutlooks } from '../../services/weather/cloudOutlook';
 import { useFormatter } from '../root/LocaleProvider';
 import { useOpenSpot } from '../spotDetail/useOpenSpot';
 import { Button } from '../ui/Button';
@@ -31,7 +31,7 @@ export function ComparisonCloudCard({ observation, comparedPlaces, outlooks }: P
   const selectedPlace = findComparedPlace(comparedPlaces, observation.place) ?? observation.place;
   const rows = [...new Set([selectedPlace, ...comparedPlaces])]
     .map((place) => ({ place, outlook: outlooks.get(place.key)! }))
-    .sort((first, second) => (second.outlook.score ?? -1) - (first.outlook.score ?? -1));
+    .sort((first, second) => getWeatherSortKey(second.outlook) - getWeatherSortKey(first.outlook));
   const hasForecast = rows.some(({ outlook }) => outlook.basis === 'forecast');
   const hasOtherPlaces = rows.length > 1;
   const month = formatEventDate(eventId, 'month');

@@ -4,6 +4,7 @@ import { getEventMonthCloudPct } from '../climate/cloudHistory';
 import { getObservation, type Observation } from '../places/observation';
 import { getRating } from '../spots/rating';
 import type { Rating } from '../spots/rule';
+import { getTieBreakKey } from '../spots/spotQuery';
 import type { CloudOutlooks } from '../weather/cloudOutlook';
 
 const BEST_VALUE_SELECTORS = {
@@ -48,7 +49,7 @@ function measureMetrics(observation: Observation, outlooks: CloudOutlooks): Metr
 function compareByRating(first: ComparisonRow, second: ComparisonRow): number {
   return (
     second.rating.score - first.rating.score ||
-    (second.values.durationS ?? 0) - (first.values.durationS ?? 0)
+    getTieBreakKey(second.observation) - getTieBreakKey(first.observation)
   );
 }
 

@@ -1,6 +1,6 @@
 import { getDistanceKm, type Coordinates } from '../geo/sphere';
 import type { Observation } from '../places/observation';
-import type { CloudOutlooks } from '../weather/cloudOutlook';
+import { getWeatherSortKey, type CloudOutlooks } from '../weather/cloudOutlook';
 import { getRating } from './rating';
 
 export const SPOT_SORTS = ['quality', 'duration', 'weather', 'distance', 'altitude'] as const;
@@ -16,28 +16,28 @@ export interface SpotQuery {
   outlooks: CloudOutlooks;
 }
 
-/** Below every weather score, so that unknown cloud never ranks as clear. */
-const UNKNOWN_WEATHER_SCORE = -1;
+const NADIR_ALTITUDE_DEG = -90;
 
 /** A higher key sorts first. */
 function getSortKey(observation: Observation, { sort, origin, outlooks }: SpotQuery): number {
   const { place, circumstances } = observation;
+  const isVisible = circumstances.status !== 'none';
   switch (sort) {
     case 'quality':
       return getRating(observation).quality;
     case 'duration':
       return circumstances.durationS ?? 0;
     case 'weather':
-      return outlooks.get(place.key)?.score ?? UNKNOWN_WEATHER_SCORE;
+      return getWeatherSortKey(isVisible ? outlooks.get(place.key) : undefined);
     case 'distance':
       return -getDistanceKm(origin, place);
     case 'altitude':
-      return circumstances.sunAltMaxDeg;
+      return isVisible ? circumstances.sunAltMaxDeg : NADIR_ALTITUDE_DEG;
   }
 }
 
 /** The duration where there is one. Other places follow, the most covered first. */
-function getTieBreakKey({ circumstances }: Observation): number {
+export function getTieBreakKey({ circumstances }: Observation): number {
   return circumstances.durationS ?? circumstances.visibleObscuration - 1;
 }
 

@@ -52,3 +52,8 @@ export function getCloudOutlook(observation: Observation, forecast: Forecast | n
   const forecastOutlook = forecast && max !== null ? getForecastOutlook(forecast, max) : null;
   return forecastOutlook ?? getHistoryOutlook(observation) ?? UNKNOWN_OUTLOOK;
 }
+
+/** A higher key is clearer. Unknown cloud is below every score, so it never ranks as clear. */
+export function getWeatherSortKey(outlook: CloudOutlook | undefined): number {
+  return outlook?.score ?? -1;
+}

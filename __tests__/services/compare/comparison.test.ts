@@ -57,6 +57,11 @@ describe('adding a place', () => {
   });
 });
 
+test('places without totality are ordered by coverage', () => {
+  const rows = createRows(findTowns('Cairo', 'London', 'Madrid'), [], '2026-08-12');
+  expect(rows.map((row) => row.observation.place)).toEqual(findTowns('Madrid', 'London', 'Cairo'));
+});
+
 describe('best values', () => {
   test.each(['durationS', 'altitudeDeg', 'clearSkyPct'] as const)(
     'Luxor has the best %s',

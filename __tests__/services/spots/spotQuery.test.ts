@@ -59,6 +59,19 @@ test('unknown cloud sorts after the cloudiest place', () => {
   expect(queryNames([ocean, ...observeTowns('Reykjavík')], 'weather').at(-1)).toBe('Ocean');
 });
 
+test('the altitude sort puts a high Sun with no eclipse last', () => {
+  const places = [createPointPlace({ lat: 25, lon: -80, name: 'Florida' }), findTown('Palencia')];
+  const observations = places.map((place) => getObservation('2026-08-12', place));
+  expect(queryNames(observations, 'altitude')).toEqual(['Palencia', 'Florida']);
+});
+
+test('the weather sort puts a clear sky with no eclipse last', () => {
+  const observations = ['Cairo', 'Reykjavík'].map((name) =>
+    getObservation('2026-08-12', findTown(name)),
+  );
+  expect(queryNames(observations, 'weather').at(-1)).toBe('Cairo');
+});
+
 test('the country filter keeps only that country', () => {
   expect(queryNames(observeTowns('Tarifa', 'Tangier', 'Luxor'), 'duration', 'MA')).toEqual([
     'Tangier',
