@@ -3,16 +3,13 @@ import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 're
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-import { MS_PER_HOUR } from '../../constants/units';
+import { shouldKeepAwake, shouldTrackPosition } from '../../services/eclipseDay/powerPolicy';
 import { createEclipseDaySession } from '../../services/eclipseDay/session';
 import { useDatabase, useServices, useSetting } from '../root/appContext';
 import { useClockValue } from '../root/useClockValue';
 import { EclipseDayContext } from './eclipseDayContext';
 import { useKeepAwake } from './useKeepAwake';
 import { usePositionTracking } from './usePositionTracking';
-
-/** How long before C1 the cues keep the screen on outside Sky. */
-const KEEP_AWAKE_LEAD_MS = MS_PER_HOUR;
 
 /** Mounted above the navigator, so that the cues continue on every screen. */
 export function EclipseDayProvider({ children }: { children: ReactNode }) {
@@ -38,13 +35,12 @@ export function EclipseDayProvider({ children }: { children: ReactNode }) {
     if (areCuesActive) services.speech.prepare();
   }, [areCuesActive, services]);
 
-  const shouldKeepAwake = useClockValue((nowMs) => {
-    if (!circumstances || circumstances.status === 'none' || nowMs > circumstances.c4) return false;
-    return isSkyActive || (areCuesActive && nowMs >= circumstances.c1 - KEEP_AWAKE_LEAD_MS);
-  });
-  useKeepAwake('eclipseDay', shouldKeepAwake);
+  const activity = { circumstances, isSkyActive, areCuesActive };
+  const isKeepingAwake = useClockValue((nowMs) => shouldKeepAwake(activity, nowMs));
+  useKeepAwake('eclipseDay', isKeepingAwake);
 
-  const tracking = usePositionTracking(session, isSkyActive || areCuesActive);
+  const isTracking = useClockValue((nowMs) => shouldTrackPosition(activity, nowMs));
+  const tracking = usePositionTracking(session, isTracking);
 
   // A one-time location permission, given when the cues were enabled, has expired by the day.
   const renewLocationPermission = useEffectEvent(() => {
