@@ -12,7 +12,7 @@ export const travel = defineTranslations({
     },
     edge: {
       title: 'Make sure of totality',
-      body: 'At the edge you get a few seconds of corona, or none at all. Further into the path it is certain.',
+      body: 'At the edge, totality can be much shorter than calculated, or not happen at all. Further into the path it is certain.',
     },
     notVisible: {
       title: 'Where to see it',
@@ -47,7 +47,7 @@ export const travel = defineTranslations({
     },
     edge: {
       title: 'Asegura la totalidad',
-      body: 'En el límite tendrás unos segundos de corona, o ninguno. Más adentro de la franja no hay duda.',
+      body: 'En el límite, la totalidad puede durar mucho menos de lo calculado o no llegar a producirse. Más adentro de la franja no hay duda.',
     },
     notVisible: {
       title: 'Dónde verlo',
@@ -82,7 +82,7 @@ export const travel = defineTranslations({
     },
     edge: {
       title: 'Garanta a totalidade',
-      body: 'No limite terá uns segundos de coroa, ou nenhum. Mais para dentro da faixa, é certa.',
+      body: 'No limite, a totalidade pode durar muito menos do que o calculado ou nem chegar a acontecer. Mais para dentro da faixa, é certa.',
     },
     notVisible: {
       title: 'Onde o ver',
@@ -117,7 +117,7 @@ export const travel = defineTranslations({
     },
     edge: {
       title: 'Asigură-ți totalitatea',
-      body: 'La margine prinzi câteva secunde de coroană sau niciuna. Mai în interiorul benzii, totalitatea este certă.',
+      body: 'La margine, totalitatea poate dura mult mai puțin decât s-a calculat sau poate lipsi cu totul. Mai în interiorul benzii este certă.',
     },
     notVisible: {
       title: 'Unde o poți vedea',
