@@ -1,5 +1,6 @@
-import { Slot } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import SkyRoute from '../../app/(tabs)/sky';
 import { EclipseDayProvider } from '../../components/eclipseDay/EclipseDayProvider';
@@ -33,7 +34,7 @@ async function renderSky(timeMs: number): Promise<void> {
         <ToastProvider>
           <ReminderSyncProvider>
             <EclipseDayProvider>
-              <Slot />
+              <Stack />
             </EclipseDayProvider>
           </ReminderSyncProvider>
         </ToastProvider>
@@ -41,7 +42,7 @@ async function renderSky(timeMs: number): Promise<void> {
     );
   }
 
-  await renderRouter({ _layout: Layout, sky: SkyRoute }, { initialUrl: '/sky' });
+  await renderRouter({ _layout: Layout, sky: SkyRoute, other: () => null }, { initialUrl: '/sky' });
   await fireEvent.press(await screen.findByText('I understand'));
   await fireEvent(screen.getByTestId('sky-content'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 760 } },
@@ -53,6 +54,31 @@ test('Live turns from glasses off to glasses on before C3', async () => {
   expect(await screen.findByText('Glasses off')).toBeOnTheScreen();
   await act(() => setDevClock(TARIFA.c3! - 12_000));
   expect(screen.getByTestId('glasses-state')).toHaveTextContent('Glasses on');
+});
+
+describe('a change of the glasses state', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+  beforeEach(async () => {
+    await renderSky(TARIFA.max!);
+    await screen.findByText('Glasses off');
+    announce.mockClear();
+  });
+
+  test('is announced once to a screen reader', async () => {
+    await act(() => setDevClock(TARIFA.c3! - 12_000));
+    await act(() => setDevClock(TARIFA.c3! + 12_000));
+    expect(announce.mock.calls).toEqual([['Glasses on']]);
+  });
+
+  test('is not announced while Sky is unfocused', async () => {
+    await act(() => router.push('/other'));
+    await act(() => setDevClock(TARIFA.c3! - 12_000));
+    expect(screen.getByTestId('glasses-state', { includeHiddenElements: true })).toHaveTextContent(
+      'Glasses on',
+    );
+    expect(announce).not.toHaveBeenCalled();
+  });
 });
 
 test('a screen reader can step the Preview scrubber', async () => {

@@ -11,6 +11,7 @@ import { useFormatter } from '../root/LocaleProvider';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { useElementSize } from '../ui/useElementSize';
+import { useChangeAnnouncement } from './useChangeAnnouncement';
 import { useGlassesOffEndMs } from './useGlassesOffEndMs';
 import { useTimerText } from './useTimerText';
 
@@ -38,7 +39,6 @@ function Banner({ state, detail }: { state: 'on' | 'off'; detail: string }) {
         <Text
           variant="figureLarge"
           role="alert"
-          aria-live="assertive"
           style={{ color: content, fontSize, lineHeight: fontSize * 1.25 }}
           testID="glasses-state"
         >
@@ -65,6 +65,7 @@ function GlassesOffBanner({ endMs }: { endMs: number }) {
 export function GlassesBanner({ live: { glasses, observation } }: { live: LiveState }) {
   const { t, formatPlaceName } = useFormatter();
   const offEndMs = useGlassesOffEndMs();
+  useChangeAnnouncement(t(offEndMs === null ? 'glasses.on' : 'glasses.off'));
   if (offEndMs !== null) return <GlassesOffBanner endMs={offEndMs} />;
   if (glasses === 'off') return <Banner state="on" detail={t('safety.summary.glasses.title')} />;
   const place = formatPlaceName(observation.place);
