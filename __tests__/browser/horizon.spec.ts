@@ -27,10 +27,12 @@ async function expectArrowRotation(page: Page, expectedDeg: number): Promise<voi
     .toBeLessThan(1);
 }
 
-test('acceptance 12: denied permissions give a static azimuth and no level line', async ({
+test('acceptance 12: denied location and no motion sensors give a static azimuth and no level line', async ({
   page,
 }) => {
-  await openHorizonCheck(page, { dev: { permissions: { motion: 'denied', location: 'denied' } } });
+  await openHorizonCheck(page, {
+    dev: { permissions: { location: 'denied' }, orientation: { sensors: 'missing' } },
+  });
   await expect(page.getByText('No compass available')).toBeVisible();
   await expect(page.getByTestId('horizon-instruction')).toHaveText('Face east');
   await expect(page.getByTestId('horizon-azimuth')).toContainText('95° E');

@@ -5,7 +5,6 @@ import type {
   OrientationService,
 } from '../../services/orientation/orientation';
 import { createDevStore } from '../devStore';
-import { getDevPermission } from './permissions';
 
 const SAMPLE_INTERVAL_MS = 33;
 
@@ -43,10 +42,7 @@ function toAttitude({ headingDeg, pitchDeg, rollDeg }: OrientationState): Attitu
 }
 
 export const devOrientation: OrientationService = {
-  async isAvailable() {
-    const isDenied = (await getDevPermission('motion')) === 'denied';
-    return !isDenied && orientationStore.getState().sensors !== 'missing';
-  },
+  isAvailable: () => Promise.resolve(orientationStore.getState().sensors !== 'missing'),
   watchAttitude(listener) {
     const timer = setInterval(() => {
       const state = orientationStore.getState();

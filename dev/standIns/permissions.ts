@@ -1,13 +1,12 @@
 import type { PermissionState } from '../../services/device/permission';
 import { createDevStore } from '../devStore';
 
-export type PermissionName = 'location' | 'motion' | 'notifications' | 'exactAlarms';
+export type PermissionName = 'location' | 'notifications' | 'exactAlarms';
 
 export const permissionStore = createDevStore<Record<PermissionName, PermissionState>>(
   'permissions',
   {
     location: 'undetermined',
-    motion: 'undetermined',
     notifications: 'undetermined',
     exactAlarms: 'undetermined',
   },
