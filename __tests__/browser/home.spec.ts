@@ -61,3 +61,11 @@ test('the altitude agrees with the contact table when maximum is just before sun
   await expect(page.getByTestId('stat-altitude')).toHaveText('0°Sun altitude');
   await expect(page.getByTestId('contact-max')).not.toContainText('below horizon');
 });
+
+test('at 320 pt the second column of stats is aligned', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, { town: 'Tarifa' });
+  const altitudeBox = await page.getByTestId('stat-altitude').boundingBox();
+  const cloudBox = await page.getByTestId('stat-cloud').boundingBox();
+  expect(cloudBox!.x).toBe(altitudeBox!.x);
+});

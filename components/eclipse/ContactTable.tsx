@@ -7,8 +7,8 @@ import { useFormatter } from '../root/LocaleProvider';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 import { MilestoneGlyph } from './MilestoneGlyph';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const CONTACT_CODES: Partial<Record<Milestone['id'], string>> = {
   c1: 'C1',

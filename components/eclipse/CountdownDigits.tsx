@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { padTwoDigits } from '../../services/i18n/timeFormats';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 import { useRemainingTime } from './useCountdown';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 function CountdownUnit({ value, label }: { value: string; label: string }) {
   const isNarrow = useIsNarrowWindow();

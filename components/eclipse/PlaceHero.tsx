@@ -10,8 +10,8 @@ import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 import { EclipseDrawing } from './EclipseDrawing';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 import { VerdictBadges } from './VerdictBadges';
 
 /** Steps the size down so that the longest word fits beside the drawing without breaking. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export interface Stat {
   value: string;
@@ -10,24 +11,36 @@ export interface Stat {
   testID?: string;
 }
 
-/** Labelled figures in one row, wrapping two at a time when the row is too narrow. */
+/** Labelled figures in one row that wraps two at a time, or in two columns in a narrow window. */
 export function StatGrid({ stats }: { stats: Stat[] }) {
+  const hasEqualColumns = useIsNarrowWindow() && stats.length > 2;
   const pairs = stats.flatMap((_, index) =>
     index % 2 === 0 ? [stats.slice(index, index + 2)] : [],
   );
   return (
     <Row isWrapping gap="md" align="flex-start">
       {pairs.map((pair, index) => (
-        <Row key={index} gap="md" align="flex-start" justify="space-between" style={styles.cell}>
+        <Row
+          key={index}
+          gap="md"
+          align="flex-start"
+          justify="space-between"
+          style={hasEqualColumns ? styles.fullRow : styles.cell}
+        >
           {pair.map(({ value, label, testID }) => (
-            <Column key={label} accessible style={styles.stat} testID={testID}>
+            <Column
+              key={label}
+              accessible
+              style={hasEqualColumns ? styles.halfRow : styles.stat}
+              testID={testID}
+            >
               <Text variant="figure">{value}</Text>
               <Text variant="footnote" color="muted">
                 {label}
               </Text>
             </Column>
           ))}
-          <View style={styles.spacer} />
+          {!hasEqualColumns && <View style={styles.spacer} />}
         </Row>
       ))}
     </Row>
@@ -39,4 +52,6 @@ const styles = StyleSheet.create({
   // With flexGrow, Yoga would size each pair to the whole row, so `spacer` spreads the stats.
   stat: { flexShrink: 1 },
   spacer: { marginLeft: -SPACING.md },
+  fullRow: { width: '100%' },
+  halfRow: { width: '50%', flexShrink: 1 },
 });
