@@ -3,6 +3,7 @@ export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
+export const M_PER_KM = 1000;
 export const RAD_PER_DEG = Math.PI / 180;
 
 /** WGS84 defining parameters. */

@@ -7,9 +7,9 @@ import { Countdown } from '../../components/eclipse/Countdown';
 import { EdgeNotice } from '../../components/eclipse/EdgeNotice';
 import { LowSunNotice } from '../../components/eclipse/LowSunNotice';
 import { NotVisibleNotice } from '../../components/eclipse/NotVisibleNotice';
+import { ObservationStats } from '../../components/eclipse/ObservationStats';
 import { PlaceHero } from '../../components/eclipse/PlaceHero';
 import { HomeLinks } from '../../components/home/HomeLinks';
-import { HomeStats } from '../../components/home/HomeStats';
 import { LiveButton } from '../../components/home/LiveButton';
 import { MapThumbnail } from '../../components/map/MapThumbnail';
 import { EventSelector } from '../../components/plans/EventSelector';
@@ -51,7 +51,7 @@ export default function HomeRoute() {
       </AfterFirstPaint>
       {circumstances.status !== 'none' && (
         <>
-          <HomeStats observation={observation} />
+          <ObservationStats observation={observation} />
           <ContactTable observation={observation} />
           <AfterFirstPaint>
             <MapThumbnail observation={observation} />

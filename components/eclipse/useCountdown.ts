@@ -5,6 +5,7 @@ import {
   type Circumstances,
   type Milestone,
 } from '../../services/eclipse';
+import { padTwoDigits } from '../../services/i18n/timeFormats';
 import { useClockValue } from '../root/useClockValue';
 
 /** Re-renders only when the countdown moves to another target or ends. */
@@ -23,4 +24,12 @@ export function useRemainingTime(targetMs: number) {
     Math.max(0, Math.floor((targetMs - nowMs) / MS_PER_SECOND)),
   );
   return splitRemainingTime(remainingS * MS_PER_SECOND);
+}
+
+/** "4:39" or "1:04:15" until `targetMs`, as the systems' own timers. Re-renders every second. */
+export function useTimerText(targetMs: number): string {
+  const { days, hours, minutes, seconds } = useRemainingTime(targetMs);
+  const totalHours = 24 * days + hours;
+  const leadingUnits = totalHours > 0 ? `${totalHours}:${padTwoDigits(minutes)}` : minutes;
+  return `${leadingUnits}:${padTwoDigits(seconds)}`;
 }

@@ -7,13 +7,13 @@ import { GLASSES_BANNER_COLORS } from '../../constants/skyScene';
 import { RADII, SPACING } from '../../constants/theme';
 import type { LiveState } from '../../services/eclipseDay/liveState';
 import { clamp } from '../../services/math/clamp';
+import { useTimerText } from '../eclipse/useCountdown';
 import { useFormatter } from '../root/LocaleProvider';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { useElementSize } from '../ui/useElementSize';
 import { useChangeAnnouncement } from './useChangeAnnouncement';
 import { useGlassesOffEndMs } from './useGlassesOffEndMs';
-import { useTimerText } from './useTimerText';
 
 /** Keeps the longest translation on one line at 130% text size. */
 const TITLE_SIZE_PER_WIDTH = 0.092;

@@ -9,8 +9,6 @@ import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-const M_PER_KM = 1000;
-
 const EXAMPLE_OBSTACLES = [
   { kind: 'building', icon: Building2, heightM: 10 },
   { kind: 'tree', icon: TreePine, heightM: 20 },
@@ -18,14 +16,7 @@ const EXAMPLE_OBSTACLES = [
 ] as const;
 
 export function ObstacleGuide({ target }: { target: HorizonTarget }) {
-  const { t, formatDirection, formatDistance, formatNumber } = useFormatter();
-
-  function formatLength(lengthM: number): string {
-    return lengthM < M_PER_KM
-      ? `${formatNumber(lengthM)}\u00A0m`
-      : formatDistance(lengthM / M_PER_KM);
-  }
-
+  const { t, formatDirection, formatLength } = useFormatter();
   return (
     <Card title={t('horizon.obstacles.title')}>
       <Text color="muted">

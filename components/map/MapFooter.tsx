@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { M_PER_KM } from '../../constants/units';
 import type { Camera } from '../../services/map/camera';
 import { getScaleBar } from '../../services/map/scaleBar';
 import { useFormatter } from '../root/LocaleProvider';
@@ -13,11 +14,10 @@ const ATTRIBUTION = '© OpenStreetMap';
 
 /** The scale bar, and the credit for the bundled coasts. */
 export function MapFooter({ camera, hasAttribution }: { camera: Camera; hasAttribution: boolean }) {
-  const { t, formatDistance, formatNumber } = useFormatter();
+  const { t, formatLength } = useFormatter();
   const styles = useStyles();
   const { distanceKm, width } = getScaleBar(camera, MAX_BAR_WIDTH);
-  const distance =
-    distanceKm < 1 ? `${formatNumber(distanceKm * 1000)}\u00A0m` : formatDistance(distanceKm);
+  const distance = formatLength(distanceKm * M_PER_KM);
   return (
     <Row gap="xs" justify="space-between" style={styles.footer}>
       <Row

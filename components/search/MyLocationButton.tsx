@@ -4,6 +4,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { Keyboard, View } from 'react-native';
 
 import { MAX_PRECISE_FIX_RADIUS_M } from '../../constants/search';
+import { M_PER_KM } from '../../constants/units';
 import type { Place } from '../../database/place';
 import { requestCurrentFix, type LocationFailure } from '../../services/location/currentFix';
 import type { LocationFix } from '../../services/location/location';
@@ -31,7 +32,7 @@ export function MyLocationButton({ onPick }: { onPick: (place: Place) => void })
   function handleResult(result: LocationFix | LocationFailure): void {
     if (typeof result === 'string') return;
     if (result.accuracyM !== null && result.accuracyM > MAX_PRECISE_FIX_RADIUS_M) {
-      const distance = formatDistance(result.accuracyM / 1000);
+      const distance = formatDistance(result.accuracyM / M_PER_KM);
       showToast({
         message: t('search.location.approximate', { distance }),
         action: settingsAction,

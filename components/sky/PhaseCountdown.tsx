@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useTimerText } from '../eclipseDay/useTimerText';
+import { useTimerText } from '../eclipse/useCountdown';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 

@@ -2,12 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { useFormatter } from '../root/LocaleProvider';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useChartColors } from './useChartColors';
-import { useWeatherFormatter } from './useWeatherFormatter';
 
 interface Props {
   label: string;
@@ -19,7 +19,7 @@ interface Props {
 
 /** A labelled cloud figure with a bar on a 0..100% scale. */
 export function CloudBarRow({ label, detail, cloudPct, isHighlighted, ...props }: Props) {
-  const { formatOptionalPercent } = useWeatherFormatter();
+  const { formatOptionalPercent } = useFormatter();
   const colors = useChartColors();
   const Container = props.onPress ? Touchable : View;
   const backgroundColor = isHighlighted ? colors.highlight : colors.cloud;

@@ -4,8 +4,8 @@ import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import type { VisibleCircumstances } from '../../services/eclipse';
 import type { ForecastOutlook } from '../../services/weather/cloudOutlook';
 import { getHeatRisk, getVerdict } from '../../services/weather/conditions';
+import { useFormatter } from '../root/LocaleProvider';
 import { Notice } from '../ui/Notice';
-import { useWeatherFormatter } from './useWeatherFormatter';
 
 interface Props {
   outlook: ForecastOutlook;
@@ -14,7 +14,7 @@ interface Props {
 
 /** Advice on dangerous heat and on high cloud, where either is forecast. */
 export function ForecastAdvice({ outlook, circumstances }: Props) {
-  const { t, formatTemperature } = useWeatherFormatter();
+  const { t, formatTemperature } = useFormatter();
   const heatRisk = getHeatRisk(outlook.forecast.hours, circumstances);
   return (
     <>

@@ -1,11 +1,11 @@
 import type { ForecastOutlook } from '../../services/weather/cloudOutlook';
 import { getConditionsAt } from '../../services/weather/conditions';
+import { useFormatter } from '../root/LocaleProvider';
 import { StatGrid } from '../ui/StatGrid';
-import { useWeatherFormatter } from './useWeatherFormatter';
 
 /** Cloud, temperature, rain chance and visibility at maximum. */
 export function ForecastStats({ outlook, maxMs }: { outlook: ForecastOutlook; maxMs: number }) {
-  const { t, formatOptionalPercent, formatTemperature, formatVisibility } = useWeatherFormatter();
+  const { t, formatOptionalPercent, formatTemperature, formatVisibility } = useFormatter();
   const { temperatureC, precipPct, visibilityM } = getConditionsAt(outlook.forecast.hours, maxMs);
   return (
     <StatGrid

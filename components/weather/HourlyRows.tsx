@@ -5,10 +5,10 @@ import { SPACING } from '../../constants/theme';
 import { MS_PER_HOUR } from '../../constants/units';
 import type { ForecastHour } from '../../database/forecast';
 import { joinDetails } from '../../services/i18n/formatter';
+import { useFormatter } from '../root/LocaleProvider';
 import { Divider } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { useWeatherFormatter } from './useWeatherFormatter';
 
 interface RowProps {
   hour: ForecastHour;
@@ -18,7 +18,7 @@ interface RowProps {
 
 function HourRow({ hour, utcOffsetMin, isNearestToMax }: RowProps) {
   const { t, formatTime, formatOptionalPercent, formatTemperature, formatVisibility } =
-    useWeatherFormatter();
+    useFormatter();
   const values = [
     ['low', formatOptionalPercent(hour.cloudLowPct)],
     ['mid', formatOptionalPercent(hour.cloudMidPct)],
@@ -61,7 +61,7 @@ interface Props {
 }
 
 export function HourlyRows({ hours, utcOffsetMin, maxMs }: Props) {
-  const { t } = useWeatherFormatter();
+  const { t } = useFormatter();
   return (
     <>
       {hours.map((hour) => (

@@ -5,11 +5,11 @@ import type { ForecastHour } from '../../database/forecast';
 import type { Milestone, VisibleCircumstances } from '../../services/eclipse';
 import type { Observation } from '../../services/places/observation';
 import { MilestoneGlyph } from '../eclipse/MilestoneGlyph';
+import { useFormatter } from '../root/LocaleProvider';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { useElementSize } from '../ui/useElementSize';
 import { HourlyCloudPlot, PLOT_HEIGHT } from './HourlyCloudPlot';
-import { useWeatherFormatter } from './useWeatherFormatter';
 
 const GLYPH_SIZE = 22;
 const MAX_LABEL_SCALE = 1.3;
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function HourlyStrip({ observation, circumstances, hours, markers }: Props) {
-  const { formatTime, formatOptionalPercent, formatNumber } = useWeatherFormatter();
+  const { formatTime, formatOptionalPercent, formatNumber } = useFormatter();
   const [{ width }, handleLayout] = useElementSize();
   const columnWidth = width / hours.length;
   const isNarrow = columnWidth / useWindowDimensions().fontScale < MIN_LABELLED_COLUMN_WIDTH;

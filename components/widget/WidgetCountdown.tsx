@@ -1,17 +1,12 @@
-import { padTwoDigits } from '../../services/i18n/timeFormats';
 import type { WidgetSnapshot } from '../../services/widget/widget';
-import { useRemainingTime } from '../eclipse/useCountdown';
+import { useTimerText } from '../eclipse/useCountdown';
 import { Column, Row } from '../ui/Layout';
 import { WidgetText } from './WidgetText';
 
-/** The format of the systems' own timers: "4:07" or "1:04:07". */
 function Timer({ targetMs, size }: { targetMs: number; size: number }) {
-  const { days, hours, minutes, seconds } = useRemainingTime(targetMs);
-  const totalHours = 24 * days + hours;
-  const leadingUnits = totalHours > 0 ? `${totalHours}:${padTwoDigits(minutes)}` : minutes;
   return (
     <WidgetText size={size} font="semibold" testID="widget-value">
-      {`${leadingUnits}:${padTwoDigits(seconds)}`}
+      {useTimerText(targetMs)}
     </WidgetText>
   );
 }

@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
-import { EARTH_MEAN_RADIUS_KM, RAD_PER_DEG } from '../../constants/units';
+import { EARTH_MEAN_RADIUS_KM, M_PER_KM, RAD_PER_DEG } from '../../constants/units';
 import type { Observer } from '../../services/eclipse';
 import { getDestination, type Coordinates } from '../../services/geo/sphere';
 import { interpolateBilinear } from './interpolateBilinear';
@@ -77,7 +77,7 @@ export function getSkylineAngleDeg(
     .filter(({ heightM }) => !Number.isNaN(heightM))
     .map(({ distanceKm, heightM }) => {
       const curvatureDropKm = distanceKm ** 2 / (2 * EFFECTIVE_EARTH_RADIUS_KM);
-      return ((heightM - eyeM) / 1000 - curvatureDropKm) / distanceKm;
+      return ((heightM - eyeM) / M_PER_KM - curvatureDropKm) / distanceKm;
     });
   return Math.atan(Math.max(...slopes)) / RAD_PER_DEG;
 }

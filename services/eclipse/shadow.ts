@@ -6,6 +6,7 @@ import type { EventId } from '../../constants/eclipses';
 import {
   EARTH_EQUATORIAL_RADIUS_KM,
   EARTH_FLATTENING,
+  M_PER_KM,
   MS_PER_HOUR,
   RAD_PER_DEG,
 } from '../../constants/units';
@@ -51,7 +52,7 @@ export function createShadowModel(eventId: EventId, observer: Observer): ShadowM
   const sinLat = Math.sin(observer.lat * RAD_PER_DEG);
   const cosLat = Math.cos(observer.lat * RAD_PER_DEG);
   const normalRadius = 1 / Math.sqrt(cosLat * cosLat + AXIS_RATIO_SQUARED * sinLat * sinLat);
-  const height = observer.elevationM / 1000 / EARTH_EQUATORIAL_RADIUS_KM;
+  const height = observer.elevationM / M_PER_KM / EARTH_EQUATORIAL_RADIUS_KM;
   return {
     elements: getElements(eventId),
     lonRad: observer.lon * RAD_PER_DEG,

@@ -5,7 +5,7 @@ import {
   MAX_FIX_AGE_MS,
   MIN_MOVEMENT_M,
 } from '../../constants/eclipseDay';
-import { MS_PER_SECOND } from '../../constants/units';
+import { M_PER_KM, MS_PER_SECOND } from '../../constants/units';
 import type { Place } from '../../database/place';
 import { getDistanceKm, type Coordinates } from '../geo/sphere';
 import type { LocationFix } from '../location/location';
@@ -41,7 +41,7 @@ export function getExcessLagMs(position: Position | null, nowMs: number): number
 }
 
 function getDistanceM(from: Coordinates, to: Coordinates): number {
-  return getDistanceKm(from, to) * 1000;
+  return getDistanceKm(from, to) * M_PER_KM;
 }
 
 function isAtPlace(fix: LocationFix, place: Place): boolean {

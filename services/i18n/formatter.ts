@@ -1,3 +1,4 @@
+import { M_PER_KM } from '../../constants/units';
 import { COUNTRY_NAMES } from '../../database/bundled/countries';
 import type { Place } from '../../database/place';
 import type { LocaleSettings } from '../../database/settings';
@@ -65,6 +66,12 @@ export function createFormatter(settings: LocaleSettings) {
     /** The altitude at maximum. A Sun that is up never reads as negative. */
     formatSunAltitude: ({ sunAltMaxDeg, isSunUpAtMax }: Circumstances): string =>
       numbers.formatDegrees(isSunUpAtMax ? Math.max(0, sunAltMaxDeg) : sunAltMaxDeg),
+    formatOptionalPercent: (percent: number | null): string =>
+      percent === null ? NO_VALUE : numbers.formatPercent(percent),
+    formatTemperature: (temperatureC: number | null): string =>
+      temperatureC === null ? NO_VALUE : `${numbers.formatNumber(temperatureC)}\u00A0°C`,
+    formatVisibility: (visibilityM: number | null): string =>
+      visibilityM === null ? NO_VALUE : numbers.formatDistance(visibilityM / M_PER_KM),
     /** "99 km south" */
     formatDisplacement: (distanceKm: number, bearingDeg: number): string =>
       t('format.displacement', {

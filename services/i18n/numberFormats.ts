@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { LOCALE_TAGS, type Language } from '../../constants/languages';
+import { M_PER_KM } from '../../constants/units';
 import { normalizeBearing } from '../geo/sphere';
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
@@ -21,6 +22,10 @@ export function createNumberFormats(language: Language, t: TFunction) {
     return `${value < 0 && magnitude > 0 ? '−' : ''}${numberFormat.format(magnitude)}`;
   }
 
+  function formatDistance(distanceKm: number): string {
+    return `${formatNumber(distanceKm, distanceKm < DECIMAL_DISTANCE_THRESHOLD_KM ? 1 : 0)}\u00A0km`;
+  }
+
   /** "SW" */
   function formatCompassPoint(bearingDeg: number): string {
     return t(`format.compassShort.${getCompassPoint(bearingDeg)}`);
@@ -38,8 +43,10 @@ export function createNumberFormats(language: Language, t: TFunction) {
         percent >= DECIMAL_COVERAGE_THRESHOLD_PCT || percent < 1 ? percent : Math.floor(percent);
       return `${formatNumber(displayed, 1)}%`;
     },
-    formatDistance: (distanceKm: number) =>
-      `${formatNumber(distanceKm, distanceKm < DECIMAL_DISTANCE_THRESHOLD_KM ? 1 : 0)}\u00A0km`,
+    formatDistance,
+    /** "70 m" or "1.4 km" */
+    formatLength: (lengthM: number) =>
+      lengthM < M_PER_KM ? `${formatNumber(lengthM)}\u00A0m` : formatDistance(lengthM / M_PER_KM),
     /** "south-west" */
     formatDirection: (bearingDeg: number): string =>
       t(`format.compass.${getCompassPoint(bearingDeg)}`),
