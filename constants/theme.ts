@@ -12,6 +12,8 @@ const NIGHT = {
   accentFill: '#F6C667',
   onAccent: '#14172A',
   accentTint: '#2A2623',
+  /** The Sun in glyphs, bars and charts on a themed surface. */
+  sun: '#F6C667',
   positive: '#7FD8A8',
   positiveTint: '#132A26',
   danger: '#FF9C8F',
@@ -33,6 +35,7 @@ const DAYLIGHT: ThemeColors = {
   accentFill: '#F6C667',
   onAccent: '#14172A',
   accentTint: '#FCEFD0',
+  sun: '#D9991C',
   positive: '#17663F',
   positiveTint: '#E0F2E6',
   danger: '#A8281A',
@@ -48,7 +51,6 @@ export type ThemeName = keyof typeof THEMES;
 export const SKY_COLORS = {
   sun: '#F6C667',
   sunCore: '#FFF3D1',
-  sunOnLight: '#D9991C',
   moon: '#04050B',
   twilight: '#1B2048',
   ground: '#0B0D1A',
@@ -77,6 +79,9 @@ export const TYPOGRAPHY = {
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** The font scale limit of large text, and of text in a row or cell that cannot grow. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADII = { control: 12, card: 18, sheet: 26, pill: 999 } as const;

@@ -2,19 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../constants/theme';
 import type { ComparisonRow } from '../../services/compare/comparisonRows';
 import { joinDetails, NO_VALUE } from '../../services/i18n/formatter';
-import { FractionBar } from '../spots/FractionBar';
 import { Card } from '../ui/Card';
+import { FractionBar } from '../ui/FractionBar';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
 import { BestFrame } from './BestFrame';
 import type { TableColumn } from './columns';
-
-/** Three columns fit the narrowest phone up to this text size. */
-const MAX_FONT_SCALE = 1.3;
 
 function TableCell({ column, row }: { column: TableColumn; row: ComparisonRow }) {
   const { t } = useTranslation();
@@ -35,13 +32,13 @@ function TableCell({ column, row }: { column: TableColumn; row: ComparisonRow })
       <Text
         variant="bodyStrong"
         color={isBest ? 'accent' : plainColor}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.value}
       >
         {wrappableValue}
       </Text>
       {detail && (
-        <Text variant="footnote" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="footnote" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {detail}
         </Text>
       )}
@@ -72,7 +69,7 @@ export function ComparisonTable({ columns, rows, renderRowHeader, testID }: Prop
             key={id}
             variant="footnote"
             color="muted"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.label}
           >
             {label}

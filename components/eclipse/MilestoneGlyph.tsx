@@ -9,7 +9,7 @@ import { getVisibleSunPath } from '../../services/eclipse/crescent';
 import { getMilestoneGeometry } from '../../services/eclipse/milestoneGeometry';
 import type { Observation } from '../../services/places/observation';
 import { Icon } from '../ui/Icon';
-import { useColors, useThemeName } from '../ui/theme';
+import { useColors } from '../ui/theme';
 
 const SIZE = 22;
 
@@ -21,7 +21,6 @@ export function MilestoneGlyph({
   milestone: Milestone;
 }) {
   const colors = useColors();
-  const sunColor = useThemeName() === 'night' ? SKY_COLORS.sun : SKY_COLORS.sunOnLight;
   const { id } = milestone;
   if (id === 'sunrise' || id === 'sunset') {
     return <Icon icon={id === 'sunrise' ? Sunrise : Sunset} size={SIZE} color="accent" />;
@@ -33,14 +32,14 @@ export function MilestoneGlyph({
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE} viewBox="-1.35 -1.35 2.7 2.7">
         {isTotality ? (
-          <Circle r={0.92} fill={SKY_COLORS.moon} stroke={sunColor} strokeWidth={0.18} />
+          <Circle r={0.92} fill={SKY_COLORS.moon} stroke={colors.sun} strokeWidth={0.18} />
         ) : (
           <>
             <Circle r={1} fill={colors.line} />
             <Path
               d={getVisibleSunPath(geometry)}
-              fill={sunColor}
-              stroke={sunColor}
+              fill={colors.sun}
+              stroke={colors.sun}
               strokeWidth={0.08}
               strokeLinejoin="round"
             />
@@ -51,7 +50,7 @@ export function MilestoneGlyph({
             cx={0.92 * Math.cos(beadAngle)}
             cy={0.92 * Math.sin(beadAngle)}
             r={0.36}
-            fill={sunColor}
+            fill={colors.sun}
           />
         )}
       </Svg>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GLASSES_BANNER_COLORS } from '../../constants/skyScene';
-import { RADII, SPACING } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
 import type { LiveState } from '../../services/eclipseDay/liveState';
 import { clamp } from '../../services/math/clamp';
 import { useTimerText } from '../eclipse/useCountdown';
@@ -48,7 +48,7 @@ function Banner({ state, detail }: { state: 'on' | 'off'; detail: string }) {
       <Text
         variant="captionStrong"
         isCentered
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={{ color: content }}
       >
         {detail}

@@ -6,7 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -44,7 +44,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
               variant={isSelected ? 'footnoteStrong' : 'footnote'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={styles.label}
             >
               {t(labelKey)}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { MS_PER_SECOND } from '../../constants/units';
 import { getSkyGeometry, type MilestoneId } from '../../services/eclipse';
 import { joinDetails } from '../../services/i18n/formatter';
@@ -57,7 +57,7 @@ export function PreviewReadout({ isNarrow, ...props }: Props & { isNarrow: boole
         </Text>
         <Text
           variant="figure"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.time}
           testID="preview-time"
         >

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme';
 import type { Place } from '../../database/place';
 import { useFormatter } from '../root/LocaleProvider';
 import { Row } from '../ui/Layout';
@@ -32,7 +32,7 @@ export function SkyHeader({ place, isNarrow, mode, onChangeMode, onLayout }: Pro
             role="heading"
             numberOfLines={isNarrow ? 3 : 2}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={[styles.title, isNarrow && styles.narrowTitle]}
           >
             {formatPlaceName(place)}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import type { ButtonAction } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -24,7 +24,7 @@ export function ActionButton({ icon, label, spokenLabel, isActive, onPress }: Pr
       <Text
         variant="footnote"
         color={isActive ? 'accent' : 'muted'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         numberOfLines={1}
         isCentered
       >

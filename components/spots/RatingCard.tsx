@@ -10,10 +10,10 @@ import { describeFactor, FACTOR_IDS, formatRatingReason } from '../../services/s
 import { MAX_QUALITY, type FactorId } from '../../services/spots/rule';
 import { useFormatter } from '../root/LocaleProvider';
 import { Card, Divider } from '../ui/Card';
+import { FractionBar } from '../ui/FractionBar';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { FractionBar } from './FractionBar';
 import { QualityDots } from './QualityDots';
 
 const FACTOR_ICONS = {

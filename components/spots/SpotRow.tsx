@@ -17,11 +17,11 @@ import type { CloudOutlook } from '../../services/weather/cloudOutlook';
 import { useFormatter } from '../root/LocaleProvider';
 import { useOpenSpot } from '../spotDetail/useOpenSpot';
 import { Card } from '../ui/Card';
+import { FractionBar } from '../ui/FractionBar';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { COMPARE_TOGGLE_WIDTH, CompareToggle } from './CompareToggle';
-import { FractionBar } from './FractionBar';
 import { QualityDots } from './QualityDots';
 import { RecommendationBadge } from './RecommendationBadge';
 

@@ -1,10 +1,14 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { TYPOGRAPHY, type ColorRole, type TextVariant } from '../../constants/theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  TYPOGRAPHY,
+  type ColorRole,
+  type TextVariant,
+} from '../../constants/theme';
 import { useColors } from './theme';
 
 const LARGE_FONT_SIZE = 24;
-const MAX_LARGE_FONT_SCALE = 1.3;
 const MAX_FONT_SCALE = 2;
 
 interface Props extends TextProps {
@@ -21,7 +25,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   return (
     <NativeText
       maxFontSizeMultiplier={
-        typography.fontSize > LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE
+        typography.fontSize > LARGE_FONT_SIZE ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
       }
       style={[
         styles.base,

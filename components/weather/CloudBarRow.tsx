@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useFormatter } from '../root/LocaleProvider';
+import { FractionBar } from '../ui/FractionBar';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -22,7 +23,7 @@ export function CloudBarRow({ label, detail, cloudPct, isHighlighted, ...props }
   const { formatOptionalPercent } = useFormatter();
   const colors = useChartColors();
   const Container = props.onPress ? Touchable : View;
-  const backgroundColor = isHighlighted ? colors.highlight : colors.cloud;
+  const barColor = isHighlighted ? colors.sun : colors.cloud;
   return (
     <Container accessible style={styles.row} {...props}>
       <Column isFlexible gap="xs">
@@ -40,11 +41,7 @@ export function CloudBarRow({ label, detail, cloudPct, isHighlighted, ...props }
           </Text>
         </Row>
         {/* An empty track would read as a clear sky, so an unknown value has none. */}
-        {cloudPct !== null && (
-          <View style={[styles.bar, { backgroundColor: colors.raised }]}>
-            <View style={[styles.bar, { width: `${cloudPct}%`, backgroundColor }]} />
-          </View>
-        )}
+        {cloudPct !== null && <FractionBar fraction={cloudPct / 100} color={barColor} />}
       </Column>
       {props.onPress && <Icon icon={ChevronRight} size={18} color="muted" />}
     </Container>
@@ -54,5 +51,4 @@ export function CloudBarRow({ label, detail, cloudPct, isHighlighted, ...props }
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   labels: { columnGap: SPACING.sm },
-  bar: { height: 6, minWidth: 6, borderRadius: RADII.pill },
 });

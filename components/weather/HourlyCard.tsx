@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/theme';
 import type { VisibleCircumstances } from '../../services/eclipse';
 import { joinDetails } from '../../services/i18n/formatter';
 import type { Observation } from '../../services/places/observation';
@@ -51,7 +52,7 @@ export function HourlyCard({ observation, circumstances, outlook }: Props) {
           <Column key={id} accessible isFlexible align="center">
             <Text
               variant="captionStrong"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               color={id === circumstances.visiblePeak.id ? 'accent' : 'text'}
             >
               {formatTime(timeMs, utcOffsetMin)}

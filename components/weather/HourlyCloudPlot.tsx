@@ -50,7 +50,7 @@ export function HourlyCloudPlot({ hours, circumstances, width, getX }: Props) {
           x1={getX(timeMs)}
           x2={getX(timeMs)}
           y2={getY(0)}
-          stroke={colors.highlight}
+          stroke={colors.sun}
           strokeDasharray={id === 'c1' || id === 'c4' ? '3 3' : undefined}
         />
       ))}

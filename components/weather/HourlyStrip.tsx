@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/theme';
 import { MS_PER_HOUR } from '../../constants/units';
 import type { ForecastHour } from '../../database/forecast';
 import type { Milestone, VisibleCircumstances } from '../../services/eclipse';
@@ -12,7 +13,6 @@ import { useElementSize } from '../ui/useElementSize';
 import { HourlyCloudPlot, PLOT_HEIGHT } from './HourlyCloudPlot';
 
 const GLYPH_SIZE = 22;
-const MAX_LABEL_SCALE = 1.3;
 /** In narrower columns, values lose their percent sign and only alternate hours are labelled. */
 const MIN_LABELLED_COLUMN_WIDTH = 40;
 
@@ -72,7 +72,7 @@ export function HourlyStrip({ observation, circumstances, hours, markers }: Prop
             key={timeMs}
             variant="captionStrong"
             isCentered
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.label}
           >
             {isNarrow && cloudTotalPct !== null
@@ -88,7 +88,7 @@ export function HourlyStrip({ observation, circumstances, hours, markers }: Prop
             variant="footnote"
             color="muted"
             isCentered
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.label}
           >
             {formatHour(timeMs)}

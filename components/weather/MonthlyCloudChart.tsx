@@ -36,7 +36,7 @@ export function MonthlyCloudChart({
           color: isEventMonth ? 'accent' : 'muted',
           maxFontSizeMultiplier: MAX_LABEL_SCALE,
         } as const;
-        const backgroundColor = isEventMonth ? colors.highlight : colors.cloud;
+        const backgroundColor = isEventMonth ? colors.sun : colors.cloud;
         return (
           <Column key={startMs} isFlexible align="center" gap="xs">
             <Text {...labelProps} style={styles.value}>

@@ -26,7 +26,7 @@ export function PathCloudCard({ observation }: { observation: Observation }) {
       <CardHeading title={t('cloudHistory.path.title')} subtitle={subtitle} />
       {cloudPct !== null && (
         <Row gap="sm">
-          <View style={[styles.swatch, { backgroundColor: colors.highlight }]} />
+          <View style={[styles.swatch, { backgroundColor: colors.sun }]} />
           <Text variant="captionStrong" color="accent">
             {joinDetails(
               formatPlaceName(place),

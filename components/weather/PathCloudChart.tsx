@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Text as SvgText } from 'react-native-svg';
 
-import { FONTS } from '../../constants/theme';
+import { FONTS, MAX_COMPACT_FONT_SCALE } from '../../constants/theme';
 import { clamp } from '../../services/math/clamp';
 import type { PathCloud } from '../../services/weather/pathCloud';
 import { useFormatter } from '../root/LocaleProvider';
@@ -20,7 +20,6 @@ const MARGIN_DEG = 2;
 /** Bands further apart than this are not joined by a solid line. */
 const MAX_JOINED_SPAN_DEG = 4;
 const LABEL_FONT_SIZE = 11;
-const MAX_LABEL_SCALE = 1.3;
 /** In multiples of the font size. The character width is an upper estimate of the mean. */
 const LABEL_METRICS = { lineHeight: 1.5, characterWidth: 0.62, gutterWidth: 3 };
 
@@ -35,7 +34,8 @@ export function PathCloudChart({ pathCloud: { bands, countries }, marker, spoken
   const { formatCountry, formatPercent } = useFormatter();
   const colors = useChartColors();
   const [{ width }, handleLayout] = useElementSize();
-  const fontSize = LABEL_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const fontSize =
+    LABEL_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const font = { fontFamily: FONTS.regular, fontSize, fill: colors.muted };
   const lineHeight = fontSize * LABEL_METRICS.lineHeight;
   const plotLeft = fontSize * LABEL_METRICS.gutterWidth;
@@ -81,15 +81,13 @@ export function PathCloudChart({ pathCloud: { bands, countries }, marker, spoken
           </Fragment>
         ))}
         <CloudArea points={points} baselineY={PLOT_BOTTOM} />
-        {marker && (
-          <Line {...getRule(marker.cloudPct)} stroke={colors.highlight} strokeDasharray="3 4" />
-        )}
+        {marker && <Line {...getRule(marker.cloudPct)} stroke={colors.sun} strokeDasharray="3 4" />}
         {marker && (
           <Circle
             cx={clamp(getX(marker.lon), plotLeft, width - MARKER_RADIUS)}
             cy={getY(marker.cloudPct)}
             r={MARKER_RADIUS}
-            fill={colors.highlight}
+            fill={colors.sun}
             stroke={colors.card}
             strokeWidth={2}
           />

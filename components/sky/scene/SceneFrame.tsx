@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { SKY_COLORS, SPACING, THEMES, type ColorRole } from '../../../constants/theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  SKY_COLORS,
+  SPACING,
+  THEMES,
+  type ColorRole,
+} from '../../../constants/theme';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
@@ -54,7 +60,11 @@ export function SceneFrame({ layout, caption, label, children }: Props) {
         </View>
         <Row gap="sm" justify="center" style={styles.ground} testID="sky-caption">
           <Icon icon={caption.icon} size={15} color={caption.color} />
-          <Text variant="footnoteStrong" color={caption.color} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="footnoteStrong"
+            color={caption.color}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {caption.text}
           </Text>
         </Row>

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
-import { RADII, SKY_COLORS } from '../../constants/theme';
+import { RADII } from '../../constants/theme';
 import { clamp } from '../../services/math/clamp';
-import { createThemedStyles, useThemeName } from '../ui/theme';
+import { createThemedStyles, useColors } from './theme';
 
 /** Illustrates a figure that stands beside it. `fraction` is clamped to 0..1. */
-export function FractionBar({ fraction }: { fraction: number }) {
+export function FractionBar({ fraction, color }: { fraction: number; color?: string }) {
   const styles = useStyles();
-  const backgroundColor = useThemeName() === 'night' ? SKY_COLORS.sun : SKY_COLORS.sunOnLight;
+  const colors = useColors();
+  const backgroundColor = color ?? colors.sun;
   return (
     <View aria-hidden style={styles.track}>
       <View style={[styles.fill, { backgroundColor, width: `${100 * clamp(fraction, 0, 1)}%` }]} />
