@@ -10,8 +10,8 @@ import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useShowToast } from '../components/ui/Toast';
-import { EVENT_IDS } from '../constants/eclipses';
 import { MAX_COMPARISON_SIZE, MIN_COMPARISON_SIZE } from '../constants/limits';
+import { parseEventId } from '../services/eclipse';
 import { joinDetails } from '../services/i18n/formatter';
 
 export default function CompareRoute() {
@@ -20,7 +20,7 @@ export default function CompareRoute() {
   const showToast = useShowToast();
   const { event } = useLocalSearchParams();
   const currentEventId = useEventId();
-  const eventId = EVENT_IDS.find((id) => id === event) ?? currentEventId;
+  const eventId = parseEventId(event) ?? currentEventId;
   const { places, removePlace } = useComparison(eventId);
   const isFull = places.length >= MAX_COMPARISON_SIZE;
   const subtitle = joinDetails(

@@ -8,15 +8,15 @@ import { useFormatter } from '../components/root/LocaleProvider';
 import { PlacePickerScreen } from '../components/search/PlacePickerScreen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useGoBack } from '../components/ui/useGoBack';
-import { EVENT_IDS } from '../constants/eclipses';
 import type { Place } from '../database/place';
+import { parseEventId } from '../services/eclipse';
 
 /** Selects a place, or with `purpose=compare` adds one to the comparison of `event`. */
 export default function SearchRoute() {
   const { t, formatEventDate } = useFormatter();
   const params = useLocalSearchParams<{ purpose?: string; event?: string }>();
   const selectedEventId = useEventId();
-  const comparedEventId = EVENT_IDS.find((id) => id === params.event) ?? selectedEventId;
+  const comparedEventId = parseEventId(params.event) ?? selectedEventId;
   const purpose = params.purpose === 'compare' ? 'compare' : 'select';
   const eventId = purpose === 'compare' ? comparedEventId : selectedEventId;
   const { selections } = useDatabase();

@@ -1,7 +1,6 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from './units';
 
 export const MAX_FIX_AGE_MS = 10 * MS_PER_MINUTE;
-export const MAX_FIX_ACCURACY_M = 500;
 
 /** A fix this old is renewed by request, because a stationary device can stop reporting. */
 export const FIX_REFRESH_AGE_MS = MS_PER_MINUTE;

@@ -35,6 +35,9 @@ export type Phase = 'c1' | 'c2' | 'max' | 'c3' | 'c4';
 /** Geometric altitude of the Sun's centre at sunrise and sunset. */
 export const HORIZON_ALTITUDE_DEG = -0.833;
 
+/** Below this altitude the displayed value rounds to 0°. */
+export const AT_HORIZON_ALTITUDE_DEG = 0.5;
+
 export const LOW_SUN_ALTITUDE_DEG = 10;
 
 /** Umbral radius uncertainty in the fundamental plane: lunar valleys and the solar radius. */

@@ -8,8 +8,6 @@ export const MAX_SUGGESTIONS = 8;
 /** Pause in typing after which the online search starts. */
 export const ONLINE_SEARCH_DELAY_MS = 400;
 export const LOCATION_TIMEOUT_MS = 20_000;
-/** A fix with a larger uncertainty radius is reported as approximate. */
-export const MAX_PRECISE_FIX_RADIUS_M = 500;
 
 /** Destinations that the empty search prefers, while they hold a badge. */
 export const WELL_KNOWN_TOWN_KEYS = new Set([

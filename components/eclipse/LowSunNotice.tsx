@@ -1,6 +1,6 @@
 import Sunset from 'lucide-react-native/icons/sunset';
 
-import { LOW_SUN_ALTITUDE_DEG } from '../../constants/eclipses';
+import { AT_HORIZON_ALTITUDE_DEG, LOW_SUN_ALTITUDE_DEG } from '../../constants/eclipses';
 import type { Circumstances } from '../../services/eclipse';
 import { useFormatter } from '../root/LocaleProvider';
 import type { ButtonAction } from '../ui/Button';
@@ -18,10 +18,13 @@ export function LowSunNotice({
   const { status, sunAltMaxDeg, sunAzMaxDeg } = circumstances;
   if (status === 'none' || sunAltMaxDeg >= LOW_SUN_ALTITUDE_DEG) return null;
 
-  const body = t(sunAltMaxDeg < 0.5 ? 'eclipse.lowSun.atHorizon' : 'eclipse.lowSun.body', {
-    altitude: formatDegrees(sunAltMaxDeg),
-    direction: formatDirection(sunAzMaxDeg),
-  });
+  const body = t(
+    sunAltMaxDeg < AT_HORIZON_ALTITUDE_DEG ? 'eclipse.lowSun.atHorizon' : 'eclipse.lowSun.body',
+    {
+      altitude: formatDegrees(sunAltMaxDeg),
+      direction: formatDirection(sunAzMaxDeg),
+    },
+  );
   return (
     <Notice
       tone="warning"

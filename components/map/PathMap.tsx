@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import type { EventId } from '../../constants/eclipses';
 import { SPACING } from '../../constants/theme';
@@ -11,8 +10,7 @@ import { getPlaceCamera, getWholePathCamera, revealPoint } from '../../services/
 import { unproject } from '../../services/map/projection';
 import { getObservation } from '../../services/places/observation';
 import { createPointPlace } from '../../services/places/pointPlace';
-import { getSelectedPlace } from '../../services/plans/selection';
-import { useDatabase } from '../root/appContext';
+import { useSelectedPlace } from '../plans/useSelection';
 import { useSavedPlaces } from '../savedSpots/useSavedPlaces';
 import { useElementSize } from '../ui/useElementSize';
 import { CameraControls } from './CameraControls';
@@ -46,9 +44,7 @@ export function PathMap({ eventId, initialPin, size }: Props) {
     () => getMapLayout(size, insets.top, panelSize.height),
     [size, insets.top, panelSize.height],
   );
-  const selectedPlace = useStore(useDatabase().selections, (selections) =>
-    getSelectedPlace(selections, eventId),
-  );
+  const selectedPlace = useSelectedPlace(eventId);
   const savedPlaces = useSavedPlaces(eventId);
   const markers = useMapMarkers(eventId, selectedPlace, savedPlaces);
   const { pin, readoutPlace, placePin, dragPin } = usePin(initialPin, savedPlaces);

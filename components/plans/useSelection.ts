@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { EventId } from '../../constants/eclipses';
+import type { Place } from '../../database/place';
 import { getDefaultEventId } from '../../services/eclipse';
 import { getObservation, type Observation } from '../../services/places/observation';
 import { getSelectedPlace } from '../../services/plans/selection';
@@ -12,12 +13,14 @@ export function useEventId(): EventId {
   return useSetting('eventOverride') ?? defaultEventId;
 }
 
+export function useSelectedPlace(eventId: EventId): Place | null {
+  return useStore(useDatabase().selections, (selections) => getSelectedPlace(selections, eventId));
+}
+
 /** The selected event at the selected place, or null before a place is chosen. */
 export function useOptionalSelection(): Observation | null {
   const eventId = useEventId();
-  const place = useStore(useDatabase().selections, (selections) =>
-    getSelectedPlace(selections, eventId),
-  );
+  const place = useSelectedPlace(eventId);
   return place && getObservation(eventId, place);
 }
 

@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { Keyboard, View } from 'react-native';
 
-import { MAX_PRECISE_FIX_RADIUS_M } from '../../constants/search';
+import { MAX_FIX_ACCURACY_M } from '../../constants/limits';
 import { M_PER_KM } from '../../constants/units';
 import type { Place } from '../../database/place';
 import { requestCurrentFix, type LocationFailure } from '../../services/location/currentFix';
@@ -31,7 +31,7 @@ export function MyLocationButton({ onPick }: { onPick: (place: Place) => void })
 
   function handleResult(result: LocationFix | LocationFailure): void {
     if (typeof result === 'string') return;
-    if (result.accuracyM !== null && result.accuracyM > MAX_PRECISE_FIX_RADIUS_M) {
+    if (result.accuracyM !== null && result.accuracyM > MAX_FIX_ACCURACY_M) {
       const distance = formatDistance(result.accuracyM / M_PER_KM);
       showToast({
         message: t('search.location.approximate', { distance }),

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { EventId } from '../../constants/eclipses';
+import { getEventMonthIndex } from '../../services/eclipse';
 import { useFormatter } from '../root/LocaleProvider';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -23,7 +24,7 @@ export function MonthlyCloudChart({
   const months = monthlyPct.map((cloudPct, index) => ({
     cloudPct,
     startMs: Date.UTC(eventDate.getUTCFullYear(), index),
-    isEventMonth: index === eventDate.getUTCMonth(),
+    isEventMonth: index === getEventMonthIndex(eventId),
   }));
   const spokenLabel = months
     .map(({ startMs, cloudPct }) => `${formatDate(startMs, 0, 'month')} ${formatPercent(cloudPct)}`)

@@ -3,6 +3,7 @@ import { readMonthlyCloudPct } from '../../database/bundled/cloud';
 import type { Town } from '../../database/bundled/towns';
 import type { Place } from '../../database/place';
 import { memoizeByIdentity } from '../cache/memoizeByIdentity';
+import { getEventMonthIndex } from '../eclipse';
 import { findNearestTown } from '../places/nearbyTowns';
 import { findTownAt } from '../places/townAt';
 
@@ -24,5 +25,5 @@ export const getCloudHistory = memoizeByIdentity((place: Place): CloudHistory | 
 
 /** Mean cloud cover in the month of `eventId`, or null when `place` has no cloud history. */
 export function getEventMonthCloudPct(eventId: EventId, place: Place): number | null {
-  return getCloudHistory(place)?.monthlyPct[new Date(eventId).getUTCMonth()] ?? null;
+  return getCloudHistory(place)?.monthlyPct[getEventMonthIndex(eventId)] ?? null;
 }

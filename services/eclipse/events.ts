@@ -18,3 +18,12 @@ export function getDefaultEventId(nowMs: number): EventId {
 export function getEventEndMs(eventId: EventId): number {
   return Date.parse(eventId) + MS_PER_DAY;
 }
+
+/** 0 for January. */
+export function getEventMonthIndex(eventId: EventId): number {
+  return new Date(eventId).getUTCMonth();
+}
+
+export function parseEventId(value: unknown): EventId | null {
+  return EVENT_IDS.find((id) => id === value) ?? null;
+}

@@ -6,7 +6,13 @@ export {
   hasFinalDayStarted,
   splitRemainingTime,
 } from './countdown';
-export { getDefaultEventId, getEventEndMs, getNextEventId } from './events';
+export {
+  getDefaultEventId,
+  getEventEndMs,
+  getEventMonthIndex,
+  getNextEventId,
+  parseEventId,
+} from './events';
 export type { Observer } from './observer';
 export { findCentralLine, getEdgeDistanceKm } from './pathDistance';
 export { getSkyGeometry, type SkyGeometry } from './skyGeometry';

@@ -1,10 +1,10 @@
 import {
   CLOCK_LAG_MARGIN_MS,
   MAX_CLOCK_LAG_MS,
-  MAX_FIX_ACCURACY_M,
   MAX_FIX_AGE_MS,
   MIN_MOVEMENT_M,
 } from '../../constants/eclipseDay';
+import { MAX_FIX_ACCURACY_M } from '../../constants/limits';
 import { M_PER_KM, MS_PER_SECOND } from '../../constants/units';
 import type { Place } from '../../database/place';
 import { getDistanceKm, type Coordinates } from '../geo/sphere';

@@ -1,9 +1,8 @@
+import { AT_HORIZON_ALTITUDE_DEG } from '../../constants/eclipses';
 import { RAD_PER_DEG } from '../../constants/units';
 import { getSkyGeometry, type Milestone } from '../eclipse';
 import type { Observation } from '../places/observation';
 
-/** Below this altitude the displayed value rounds to 0°. */
-const MIN_RAISED_ALTITUDE_DEG = 0.5;
 /** From this altitude, facing the wrong way is at most a 30° error on the sky. */
 const MIN_OVERHEAD_ALTITUDE_DEG = 75;
 
@@ -23,7 +22,7 @@ export interface HorizonTarget {
 }
 
 function getTargetKind(altitudeDeg: number): HorizonTarget['kind'] {
-  if (altitudeDeg < MIN_RAISED_ALTITUDE_DEG) return 'onHorizon';
+  if (altitudeDeg < AT_HORIZON_ALTITUDE_DEG) return 'onHorizon';
   return altitudeDeg < MIN_OVERHEAD_ALTITUDE_DEG ? 'raised' : 'overhead';
 }
 

@@ -1,10 +1,9 @@
 import { APP_SCHEME } from '../../constants/app';
 import type { EventId } from '../../constants/eclipses';
+import { COORDINATE_DECIMALS } from '../../constants/limits';
 import type { Place } from '../../database/place';
 
 const LINK_PREFIX = `${APP_SCHEME}://`;
-/** Five decimals are about one metre. */
-const COORDINATE_DECIMALS = 5;
 
 export function formatCoordinate(degrees: number): string {
   return String(Number(degrees.toFixed(COORDINATE_DECIMALS)));

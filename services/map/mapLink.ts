@@ -1,5 +1,6 @@
-import { EVENT_IDS, type EventId } from '../../constants/eclipses';
+import type { EventId } from '../../constants/eclipses';
 import type { Place } from '../../database/place';
+import { parseEventId } from '../eclipse';
 import { resolveLinkedPlace } from '../links/linkedPlace';
 import { parseSpotLink, type QueryParams, type SpotLinkError } from '../links/parseSpotLink';
 
@@ -10,7 +11,7 @@ export function resolveMapLink(
 ): { eventId: EventId; pin: Place | null } | { error: SpotLinkError } {
   const event = params.event ?? defaultEventId;
   if (params.lat === undefined && params.lon === undefined) {
-    const eventId = EVENT_IDS.find((candidate) => candidate === event);
+    const eventId = parseEventId(event);
     return eventId ? { eventId, pin: null } : { error: { param: 'event', reason: 'unknownEvent' } };
   }
   const { link, error } = parseSpotLink({ ...params, event });

@@ -1,3 +1,4 @@
+import { COORDINATE_DECIMALS } from '../../constants/limits';
 import { getTimeZoneRow } from '../../database/bundled/timeZones';
 import type { Place } from '../../database/place';
 import { assertValidObserver } from '../eclipse/observer';
@@ -7,8 +8,6 @@ import { findTimeZone } from './timeZoneLookup';
 
 /** Range within which a town lends a point its name and elevation. */
 const NEARBY_TOWN_RADIUS_KM = 30;
-/** Five decimals are about one metre. */
-const KEY_DECIMALS = 5;
 
 export interface PointInput extends Coordinates {
   elevationM?: number | null;
@@ -36,7 +35,7 @@ export function createPointPlace(point: PointInput): Place {
   const timeZone = findTimeZone(point);
   const { countryCode } = getTimeZoneRow(timeZone);
   return {
-    key: `point:${lat.toFixed(KEY_DECIMALS)},${lon.toFixed(KEY_DECIMALS)}`,
+    key: `point:${lat.toFixed(COORDINATE_DECIMALS)},${lon.toFixed(COORDINATE_DECIMALS)}`,
     label: createLabel(point, countryCode),
     lat,
     lon,

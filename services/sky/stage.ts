@@ -1,10 +1,10 @@
+import { AT_HORIZON_ALTITUDE_DEG } from '../../constants/eclipses';
 import { MS_PER_SECOND } from '../../constants/units';
 import { getSkyGeometry, type Observer, type VisibleCircumstances } from '../eclipse';
 
 const DIAMOND_RING_MS = 15 * MS_PER_SECOND;
 const CRESCENT_OBSCURATION = 0.5;
 const THIN_CRESCENT_OBSCURATION = 0.9;
-const AT_HORIZON_ALTITUDE_DEG = 0.5;
 
 /** What there is to see at one moment. */
 export type Stage =

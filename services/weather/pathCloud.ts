@@ -2,6 +2,7 @@ import type { EventId } from '../../constants/eclipses';
 import { readMonthlyCloudPct } from '../../database/bundled/cloud';
 import { loadSpotTable } from '../../database/bundled/spots';
 import { getTown } from '../../database/bundled/towns';
+import { getEventMonthIndex } from '../eclipse';
 import { getMean } from '../math/getMean';
 
 interface TownCloud {
@@ -44,7 +45,7 @@ function groupTowns<Key>(towns: TownCloud[], getKey: (town: TownCloud) => Key): 
 }
 
 export function getPathCloud(eventId: EventId): PathCloud {
-  const monthIndex = new Date(eventId).getUTCMonth();
+  const monthIndex = getEventMonthIndex(eventId);
   const towns = loadSpotTable().events[eventId].destinations.map((index) => {
     const town = getTown(index);
     const cloudPct = readMonthlyCloudPct(town)[monthIndex]!;
