@@ -1,14 +1,13 @@
-import { useRouter } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import { useMemo } from 'react';
 
+import { NotVisibleState } from '../components/eclipse/NotVisibleState';
 import { HorizonInstrument } from '../components/horizon/HorizonInstrument';
 import { HorizonLabelNotice } from '../components/horizon/HorizonLabelNotice';
 import { ObstacleGuide } from '../components/horizon/ObstacleGuide';
 import { useSelection } from '../components/plans/useSelection';
 import { useFormatter } from '../components/root/LocaleProvider';
 import { SafetyGate } from '../components/safety/SafetyGate';
-import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { getHorizonTarget } from '../services/horizon/target';
@@ -16,7 +15,6 @@ import { joinDetails } from '../services/i18n/formatter';
 
 export default function HorizonRoute() {
   const { t, formatPlaceName, formatEventDate } = useFormatter();
-  const router = useRouter();
   const observation = useSelection();
   const target = useMemo(() => getHorizonTarget(observation), [observation]);
   const subtitle = joinDetails(
@@ -36,15 +34,7 @@ export default function HorizonRoute() {
             <ObstacleGuide target={target} />
           </>
         ) : (
-          <EmptyState
-            icon={Compass}
-            title={t('home.notVisible.title')}
-            body={t('horizon.notVisible')}
-            action={{
-              label: t('home.notVisible.action'),
-              onPress: () => router.navigate('/search'),
-            }}
-          />
+          <NotVisibleState icon={Compass} body={t('horizon.notVisible')} />
         )}
       </Screen>
     </SafetyGate>

@@ -1,20 +1,18 @@
-import { useRouter } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 
+import { NotVisibleState } from '../components/eclipse/NotVisibleState';
 import { PassedCard } from '../components/eclipse/PassedCard';
 import { useCountdownTarget } from '../components/eclipse/useCountdown';
 import { useSelection } from '../components/plans/useSelection';
 import { PhaseChoices } from '../components/reminders/PhaseChoices';
 import { ReminderPlanner } from '../components/reminders/ReminderPlanner';
 import { useFormatter } from '../components/root/LocaleProvider';
-import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { joinDetails } from '../services/i18n/formatter';
 
 export default function RemindersRoute() {
   const { t, formatPlaceName, formatUtcOffset } = useFormatter();
-  const router = useRouter();
   const observation = useSelection();
   const countdownTarget = useCountdownTarget(observation.circumstances);
   const subtitle = joinDetails(
@@ -27,12 +25,7 @@ export default function RemindersRoute() {
       testID="reminders-screen"
     >
       {countdownTarget === 'notVisible' && (
-        <EmptyState
-          icon={BellOff}
-          title={t('home.notVisible.title')}
-          body={t('reminders.notVisible')}
-          action={{ label: t('home.notVisible.action'), onPress: () => router.navigate('/search') }}
-        />
+        <NotVisibleState icon={BellOff} body={t('reminders.notVisible')} />
       )}
       {countdownTarget === 'passed' && (
         <>

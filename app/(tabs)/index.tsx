@@ -9,6 +9,7 @@ import { LowSunNotice } from '../../components/eclipse/LowSunNotice';
 import { NotVisibleNotice } from '../../components/eclipse/NotVisibleNotice';
 import { ObservationStats } from '../../components/eclipse/ObservationStats';
 import { PlaceHero } from '../../components/eclipse/PlaceHero';
+import { useChoosePlaceAction } from '../../components/eclipse/useChoosePlaceAction';
 import { HomeLinks } from '../../components/home/HomeLinks';
 import { LiveButton } from '../../components/home/LiveButton';
 import { MapThumbnail } from '../../components/map/MapThumbnail';
@@ -24,15 +25,15 @@ import { SPACING } from '../../constants/theme';
 export default function HomeRoute() {
   const { t } = useTranslation();
   const router = useRouter();
+  const choosePlaceAction = useChoosePlaceAction();
   const observation = useSelection();
   const { circumstances } = observation;
-  const openSearch = () => router.navigate('/search');
   return (
     <Screen backdrop={<TwilightBackdrop />} testID="home-screen">
       <Row style={styles.topBar}>
         <EventSelector />
       </Row>
-      <PlaceHero observation={observation} onChangePlace={openSearch} />
+      <PlaceHero observation={observation} onChangePlace={choosePlaceAction.onPress} />
       <Countdown circumstances={circumstances} />
       <LiveButton circumstances={circumstances} />
       <EdgeNotice observation={observation} />
@@ -41,10 +42,7 @@ export default function HomeRoute() {
         action={{ label: t('horizon.title'), onPress: () => router.navigate('/horizon') }}
       />
       {circumstances.status === 'none' && (
-        <NotVisibleNotice
-          circumstances={circumstances}
-          action={{ label: t('home.notVisible.action'), onPress: openSearch }}
-        />
+        <NotVisibleNotice circumstances={circumstances} action={choosePlaceAction} />
       )}
       <AfterFirstPaint>
         <NearestTotalityCard observation={observation} />

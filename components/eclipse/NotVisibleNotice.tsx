@@ -18,8 +18,8 @@ export function NotVisibleNotice({
     <Notice
       tone="info"
       icon={EyeOff}
-      title={t('home.notVisible.title')}
-      body={t(`home.notVisible.${reason}`)}
+      title={t('eclipse.notVisible.title')}
+      body={t(`eclipse.notVisible.${reason}`)}
       action={action}
     />
   );

@@ -46,7 +46,10 @@ export function PlaceHero({ observation, onChangePlace, children }: Props) {
       <Column isFlexible gap="sm">
         <Column>
           {onChangePlace ? (
-            <Touchable aria-label={t('home.changePlace', { place: name })} onPress={onChangePlace}>
+            <Touchable
+              aria-label={t('eclipse.changePlace', { place: name })}
+              onPress={onChangePlace}
+            >
               <Row gap="xs">
                 {nameText}
                 <Icon icon={ChevronDown} />

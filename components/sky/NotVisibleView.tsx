@@ -5,6 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { joinDetails } from '../../services/i18n/formatter';
 import type { Observation } from '../../services/places/observation';
 import { NotVisibleNotice } from '../eclipse/NotVisibleNotice';
+import { useChoosePlaceAction } from '../eclipse/useChoosePlaceAction';
 import { useSessionState } from '../eclipseDay/eclipseDayContext';
 import { PositionNotice } from '../eclipseDay/PositionNotice';
 import { useFormatter } from '../root/LocaleProvider';
@@ -24,6 +25,7 @@ export function NotVisibleView({
 }) {
   const { t, formatEventDate } = useFormatter();
   const router = useRouter();
+  const choosePlaceAction = useChoosePlaceAction();
   const { live } = useSessionState();
   const isLive = live?.observation === observation;
   const caption: SceneCaption = isLive
@@ -35,14 +37,11 @@ export function NotVisibleView({
       };
   return (
     <>
-      <SceneFrame layout={layout} caption={caption} label={t('home.notVisible.title')}>
+      <SceneFrame layout={layout} caption={caption} label={t('eclipse.notVisible.title')}>
         <StillScene layout={layout} observation={observation} contact="c1" />
       </SceneFrame>
       <SkyPanel>
-        <NotVisibleNotice
-          circumstances={observation.circumstances}
-          action={{ label: t('home.notVisible.action'), onPress: () => router.navigate('/search') }}
-        />
+        <NotVisibleNotice circumstances={observation.circumstances} action={choosePlaceAction} />
         {isLive && <PositionNotice />}
         <Button
           icon={MapPin}

@@ -34,7 +34,7 @@ export function WeatherHeader({ observation, isUpdating }: Props) {
             )}
             <IconButton
               icon={Search}
-              label={t('home.changePlace', { place: placeName })}
+              label={t('eclipse.changePlace', { place: placeName })}
               onPress={() => router.navigate('/search')}
             />
           </>

@@ -43,6 +43,13 @@ export const eclipse = defineTranslations({
     sunAltitude: 'Sun altitude',
     azimuth: 'Azimuth',
     drawing: 'The Sun as seen from {{place}}: {{verdict}}',
+    changePlace: '{{place}}. Change place',
+    notVisible: {
+      title: 'No eclipse from here',
+      night: 'The Sun is below the horizon here while the eclipse happens.',
+      outsideShadow: 'The Moon’s shadow misses this place, so the Sun stays whole.',
+      action: 'Choose another place',
+    },
     edge: {
       title: 'Too close to the edge to be sure',
       body: 'Here the Moon’s mountains and valleys decide whether the Sun is ever fully covered. Keep your eclipse glasses on throughout.',
@@ -97,6 +104,13 @@ export const eclipse = defineTranslations({
     sunAltitude: 'Altura del Sol',
     azimuth: 'Acimut',
     drawing: 'El Sol visto desde {{place}}: {{verdict}}',
+    changePlace: '{{place}}. Cambiar de lugar',
+    notVisible: {
+      title: 'Desde aquí no hay eclipse',
+      night: 'Aquí el Sol está bajo el horizonte durante el eclipse.',
+      outsideShadow: 'La sombra de la Luna no pasa por aquí, así que el Sol se ve entero.',
+      action: 'Elegir otro lugar',
+    },
     edge: {
       title: 'Demasiado cerca del límite',
       body: 'Aquí las montañas y los valles de la Luna deciden si el Sol llega a cubrirse del todo. Lleva las gafas de eclipse en todo momento.',
@@ -151,6 +165,13 @@ export const eclipse = defineTranslations({
     sunAltitude: 'Altura do Sol',
     azimuth: 'Azimute',
     drawing: 'O Sol visto de {{place}}: {{verdict}}',
+    changePlace: '{{place}}. Mudar de local',
+    notVisible: {
+      title: 'Daqui não há eclipse',
+      night: 'Aqui o Sol está abaixo do horizonte durante o eclipse.',
+      outsideShadow: 'A sombra da Lua não passa por aqui, por isso o Sol fica inteiro.',
+      action: 'Escolher outro local',
+    },
     edge: {
       title: 'Demasiado perto do limite',
       body: 'Aqui são as montanhas e os vales da Lua que decidem se o Sol chega a ficar todo coberto. Mantenha sempre os óculos de eclipse.',
@@ -207,6 +228,13 @@ export const eclipse = defineTranslations({
     sunAltitude: 'Înălțime',
     azimuth: 'Azimut',
     drawing: 'Soarele văzut din {{place}}: {{verdict}}',
+    changePlace: '{{place}}. Schimbă locul',
+    notVisible: {
+      title: 'De aici nu se vede eclipsa',
+      night: 'Aici Soarele este sub orizont în timpul eclipsei.',
+      outsideShadow: 'Umbra Lunii nu ajunge aici, așa că Soarele rămâne întreg.',
+      action: 'Alege alt loc',
+    },
     edge: {
       title: 'Prea aproape de marginea benzii',
       body: 'Aici munții și văile Lunii decid dacă Soarele ajunge să fie acoperit complet. Poartă ochelarii de eclipsă tot timpul.',

@@ -80,7 +80,7 @@ export function describeState(formatter: Formatter, state: WidgetState): Snapsho
     case 'passed':
       return { ...content, message: t('eclipse.passed') };
     case 'notVisible':
-      return { ...content, message: t('home.notVisible.action') };
+      return { ...content, message: t('eclipse.notVisible.action') };
     case 'counting':
       return {
         ...content,
