@@ -39,7 +39,7 @@ export default function SearchRoute() {
         <ScreenHeader
           hasBackButton
           title={t(`search.title.${purpose}`)}
-          subtitle={t('search.subtitle', { date: formatEventDate(eventId, 'long') })}
+          subtitle={t('spotDetail.event', { date: formatEventDate(eventId, 'long') })}
         />
       }
       autoFocus

@@ -54,7 +54,7 @@ export function GlassesTimeline() {
           <View style={[styles.bar, { backgroundColor: isTotal ? colors.accent : colors.muted }]} />
           <Column>
             <Text variant="captionStrong" color={isTotal ? 'accent' : 'text'} isCentered>
-              {t(isTotal ? 'onboarding.safety.glassesOff' : 'onboarding.safety.glassesOn')}
+              {t(isTotal ? 'glasses.off' : 'glasses.on')}
             </Text>
             <Text variant="footnote" color="muted" isCentered>
               {t(isTotal ? 'eclipse.totality' : 'eclipse.status.partial')}

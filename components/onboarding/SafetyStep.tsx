@@ -29,7 +29,7 @@ export function SafetyStep({ onContinue }: { onContinue: () => void }) {
         <SafetySummary />
       </Column>
       {/* Not in the footer: on a small screen, it must not be reachable before the rules. */}
-      <Button label={t('onboarding.safety.confirm')} onPress={onContinue} />
+      <Button label={t('safetyGate.acknowledge')} onPress={onContinue} />
     </Screen>
   );
 }

@@ -41,7 +41,7 @@ export function PathPositionCard({ observation }: { observation: Observation }) 
             </Text>
           </Column>
           <Text variant="footnote" color="accent">
-            {t('spotDetail.path.centralLine')}
+            {t('map.legend.centralLine')}
           </Text>
           <Column isFlexible align="flex-end">
             <Text variant="footnote" color="muted">

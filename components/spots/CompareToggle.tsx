@@ -26,7 +26,7 @@ export function CompareToggle({ observation: { eventId, place } }: { observation
 
   function togglePlace() {
     if (comparedPlace) removePlace(comparedPlace);
-    else addPlace(place, { label: t('spots.compare'), onPress: () => router.navigate('/compare') });
+    else addPlace(place, { label: t('compare.title'), onPress: () => router.navigate('/compare') });
   }
 
   return (

@@ -38,7 +38,7 @@ export function SpotShortcuts({ eventId }: { eventId: EventId }) {
       >
         <Icon icon={Scale} size={18} color="background" />
         <Text variant="captionStrong" color="background" numberOfLines={1}>
-          {t('spots.compare')}
+          {t('compare.title')}
         </Text>
         {comparedCount > 0 && (
           <View style={styles.count}>

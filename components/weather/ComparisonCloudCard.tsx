@@ -49,7 +49,7 @@ export function ComparisonCloudCard({ observation, comparedPlaces, outlooks }: P
                 key={place.key}
                 label={formatPlaceName(place)}
                 detail={joinDetails(
-                  place === selectedPlace && t('weather.comparison.selected'),
+                  place === selectedPlace && t('spots.selectedPlace'),
                   hasForecast &&
                     outlook.basis === 'history' &&
                     t('weather.comparison.average', { month }),
@@ -67,7 +67,7 @@ export function ComparisonCloudCard({ observation, comparedPlaces, outlooks }: P
         <Button
           variant="secondary"
           icon={Plus}
-          label={t('weather.comparison.add')}
+          label={t('compare.add')}
           onPress={() =>
             router.push({ pathname: '/search', params: { purpose: 'compare', event: eventId } })
           }

@@ -72,7 +72,7 @@ export const map = defineTranslations({
     legend: {
       title: 'Leyenda',
       band: 'Franja de totalidad',
-      centralLine: 'Línea central',
+      centralLine: 'Línea de centralidad',
       duration: 'Igual duración de la totalidad',
       coverage: 'Igual porcentaje de Sol cubierto',
       partialLimit: 'Límite del eclipse parcial',

@@ -7,9 +7,6 @@ export const onboarding = defineTranslations({
     safety: {
       title: 'Your eyes come first',
       body: 'Three rules keep an eclipse safe to watch.',
-      glassesOn: 'Glasses on',
-      glassesOff: 'Glasses off',
-      confirm: 'I understand',
     },
     place: { title: 'Where will you be?', body: 'On {{date}}. You can change it later.' },
   },
@@ -19,9 +16,6 @@ export const onboarding = defineTranslations({
     safety: {
       title: 'Tus ojos, lo primero',
       body: 'Tres reglas para ver un eclipse sin riesgo.',
-      glassesOn: 'Con gafas',
-      glassesOff: 'Sin gafas',
-      confirm: 'Entendido',
     },
     place: { title: '¿Dónde estarás?', body: 'El {{date}}. Podrás cambiarlo.' },
   },
@@ -31,9 +25,6 @@ export const onboarding = defineTranslations({
     safety: {
       title: 'Primeiro, os seus olhos',
       body: 'Três regras para ver um eclipse em segurança.',
-      glassesOn: 'Com óculos',
-      glassesOff: 'Sem óculos',
-      confirm: 'Compreendo',
     },
     place: { title: 'Onde vai estar?', body: 'A {{date}}. Pode mudar depois.' },
   },
@@ -43,9 +34,6 @@ export const onboarding = defineTranslations({
     safety: {
       title: 'Mai întâi, ochii tăi',
       body: 'Trei reguli ca să privești eclipsa în siguranță.',
-      glassesOn: 'Cu ochelari',
-      glassesOff: 'Fără ochelari',
-      confirm: 'Am înțeles',
     },
     place: { title: 'Unde vei fi?', body: 'Pe {{date}}. Poți schimba oricând.' },
   },

@@ -3,7 +3,6 @@ import { defineTranslations } from './defineTranslations';
 export const search = defineTranslations({
   en: {
     title: { select: 'Choose a place', compare: 'Compare with…' },
-    subtitle: 'Eclipse of {{date}}',
     field: 'Search for a place',
     placeholder: 'Town or coordinates',
     clear: 'Clear the search',
@@ -46,7 +45,6 @@ export const search = defineTranslations({
   },
   es: {
     title: { select: 'Elige un lugar', compare: 'Comparar con…' },
-    subtitle: 'Eclipse del {{date}}',
     field: 'Buscar un lugar',
     placeholder: 'Ciudad o coordenadas',
     clear: 'Borrar la búsqueda',
@@ -89,7 +87,6 @@ export const search = defineTranslations({
   },
   pt: {
     title: { select: 'Escolha um local', compare: 'Comparar com…' },
-    subtitle: 'Eclipse de {{date}}',
     field: 'Pesquisar um local',
     placeholder: 'Local ou coordenadas',
     clear: 'Limpar a pesquisa',
@@ -132,7 +129,6 @@ export const search = defineTranslations({
   },
   ro: {
     title: { select: 'Alege un loc', compare: 'Compară cu…' },
-    subtitle: 'Eclipsa din {{date}}',
     field: 'Caută un loc',
     placeholder: 'Oraș sau coordonate',
     clear: 'Șterge căutarea',

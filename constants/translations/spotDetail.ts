@@ -18,7 +18,6 @@ export const spotDetail = defineTranslations({
     section: { times: 'When to look', position: 'Where it is', sky: 'What could hide it' },
     path: {
       drawing: 'A cross-section of the path of totality, with this place marked',
-      centralLine: 'Central line',
       toCentralLine: 'To the central line',
       edge: { inside: 'To the edge', outside: 'Outside the path' },
       gain: {
@@ -46,7 +45,6 @@ export const spotDetail = defineTranslations({
     section: { times: 'Cuándo mirar', position: 'Dónde está', sky: 'Qué puede taparlo' },
     path: {
       drawing: 'Un corte de la franja de totalidad, con este lugar señalado',
-      centralLine: 'Línea de centralidad',
       toCentralLine: 'Hasta la línea de centralidad',
       edge: { inside: 'Hasta el límite', outside: 'Fuera de la franja' },
       gain: {
@@ -74,7 +72,6 @@ export const spotDetail = defineTranslations({
     section: { times: 'Quando olhar', position: 'Onde fica', sky: 'O que o pode tapar' },
     path: {
       drawing: 'Um corte da faixa de totalidade, com este local assinalado',
-      centralLine: 'Linha central',
       toCentralLine: 'Até à linha central',
       edge: { inside: 'Até ao limite', outside: 'Fora da faixa' },
       gain: {
@@ -101,7 +98,6 @@ export const spotDetail = defineTranslations({
     section: { times: 'Când să privești', position: 'Unde se află', sky: 'Ce o poate ascunde' },
     path: {
       drawing: 'O secțiune prin banda de totalitate, cu acest loc marcat',
-      centralLine: 'Linia centrală',
       toCentralLine: 'Până la linia centrală',
       edge: { inside: 'Până la margine', outside: 'În afara benzii' },
       gain: {

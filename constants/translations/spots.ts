@@ -40,7 +40,6 @@ export const spots = defineTranslations({
     selectedPlace: 'your place',
     lowSkyline: 'Hills may hide the Sun',
     map: 'Map',
-    compare: 'Compare',
     comparePlace: 'Compare {{place}}',
   },
   es: {
@@ -82,7 +81,6 @@ export const spots = defineTranslations({
     selectedPlace: 'tu lugar',
     lowSkyline: 'El relieve puede tapar el Sol',
     map: 'Mapa',
-    compare: 'Comparar',
     comparePlace: 'Comparar {{place}}',
   },
   pt: {
@@ -124,7 +122,6 @@ export const spots = defineTranslations({
     selectedPlace: 'o seu local',
     lowSkyline: 'O relevo pode tapar o Sol',
     map: 'Mapa',
-    compare: 'Comparar',
     comparePlace: 'Comparar {{place}}',
   },
   ro: {
@@ -167,7 +164,6 @@ export const spots = defineTranslations({
     selectedPlace: 'locul tău',
     lowSkyline: 'Relieful poate ascunde Soarele',
     map: 'Hartă',
-    compare: 'Compară',
     comparePlace: 'Compară {{place}}',
   },
 });

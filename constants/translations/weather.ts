@@ -44,9 +44,7 @@ export const weather = defineTranslations({
       title: 'Side by side',
       subtitle: 'Cloud at the places you compare, clearest first',
       empty: 'Add places to your comparison to see which has the least cloud.',
-      selected: 'your place',
       average: '{{month}} average',
-      add: 'Add a place',
     },
   },
   es: {
@@ -93,9 +91,7 @@ export const weather = defineTranslations({
       title: 'Lado a lado',
       subtitle: 'Nubes en los lugares que comparas, de menos a más',
       empty: 'Añade lugares a tu comparación para ver cuál tiene menos nubes.',
-      selected: 'tu lugar',
       average: 'media de {{month}}',
-      add: 'Añadir un lugar',
     },
   },
   pt: {
@@ -141,9 +137,7 @@ export const weather = defineTranslations({
       title: 'Lado a lado',
       subtitle: 'Nuvens nos locais que compara, do mais limpo ao mais nublado',
       empty: 'Adicione locais à comparação para ver qual tem menos nuvens.',
-      selected: 'o seu local',
       average: 'média de {{month}}',
-      add: 'Adicionar um local',
     },
   },
   ro: {
@@ -190,9 +184,7 @@ export const weather = defineTranslations({
       title: 'În comparație',
       subtitle: 'Norii din locurile comparate, de la cel mai senin',
       empty: 'Adaugă locuri în comparație ca să vezi care are cei mai puțini nori.',
-      selected: 'locul tău',
       average: 'media lunii {{month}}',
-      add: 'Adaugă un loc',
     },
   },
 });
