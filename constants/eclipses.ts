@@ -4,7 +4,7 @@ import besselianElements from './besselianElements.json';
  * Besselian elements from "Eclipse Predictions by Fred Espenak, NASA's GSFC", with deltaT from
  * IERS. Polynomials are in hours of TT from `t0`, with coefficients in ascending power.
  */
-export interface BesselianElements {
+interface BesselianElements {
   t0: number;
   x: number[];
   y: number[];

@@ -8,7 +8,7 @@ const cueStateSchema = z.object({
   isGlassesOnPending: z.boolean(),
 });
 
-export type CueState = z.infer<typeof cueStateSchema>;
+type CueState = z.infer<typeof cueStateSchema>;
 
 export function openCueState(storage: RecordStorage): RecordStore<CueState> {
   return openRecord(storage, 'cueState:v1', cueStateSchema, { isGlassesOnPending: false });

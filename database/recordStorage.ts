@@ -6,7 +6,7 @@ import { parseJson } from './parseJson';
 
 const QUARANTINE_PREFIX = 'unreadable:';
 
-export interface StorageStatus {
+interface StorageStatus {
   /** True while a change exists in memory only because its write failed. */
   hasFailedWrites: boolean;
   /** True from when a record is quarantined until the user has been told. */

@@ -3,7 +3,7 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { runInThisContext } from 'node:vm';
 
-export interface LoopbackServer {
+interface LoopbackServer {
   url: string;
   /** The query of each request of the current test. */
   queries: URLSearchParams[];

@@ -5,7 +5,7 @@ import { getLongestDurationS } from '../../services/spots/rating';
 
 const ZENITH_DEG = 90;
 
-export interface Cell {
+interface Cell {
   value: string;
   detail?: string | null;
   /** The length of the cell's bar, from 0 to 1. */

@@ -13,7 +13,7 @@ import { useSessionState } from './eclipseDayContext';
 import { PositionNotice } from './PositionNotice';
 import { useCueSetup } from './useCueSetup';
 
-export interface RehearsalOffer {
+interface RehearsalOffer {
   /** False from C1 to C4. */
   isAvailable: boolean;
   onStart: () => void;

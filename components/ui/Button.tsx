@@ -21,18 +21,17 @@ export interface ButtonAction {
 
 interface Props extends ButtonAction {
   variant?: keyof typeof CONTENT_COLORS;
-  isDisabled?: boolean;
   isBusy?: boolean;
 }
 
-export function Button({ label, onPress, icon, variant = 'primary', isDisabled, isBusy }: Props) {
+export function Button({ label, onPress, icon, variant = 'primary', isBusy }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
       onPress={() => onPress()}
-      disabled={isDisabled || isBusy}
+      disabled={isBusy}
       aria-busy={isBusy}
       style={[styles.base, styles[variant]]}
     >

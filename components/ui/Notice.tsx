@@ -9,7 +9,6 @@ const ICON_COLORS = {
   info: 'muted',
   warning: 'accent',
   danger: 'danger',
-  positive: 'positive',
 } as const;
 
 interface Props {
@@ -52,5 +51,4 @@ const useStyles = createThemedStyles((colors) => ({
   info: { backgroundColor: colors.raised },
   warning: { backgroundColor: colors.accentTint },
   danger: { backgroundColor: colors.dangerTint },
-  positive: { backgroundColor: colors.positiveTint },
 }));

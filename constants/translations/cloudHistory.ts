@@ -25,8 +25,6 @@ export const cloudHistory = defineTranslations({
       subtitle: 'Average {{month}} cloud, from west to east',
       noTotality: 'no totality here',
       gaps: 'The line averages the towns well inside the path, and is dotted where there are none.',
-      clearest: 'Clearest',
-      cloudiest: 'Cloudiest',
     },
     limits: {
       title: 'What averages miss',
@@ -60,8 +58,6 @@ export const cloudHistory = defineTranslations({
       subtitle: 'Nubosidad media de {{month}}, de oeste a este',
       noTotality: 'aquí no hay totalidad',
       gaps: 'La línea es la media de las poblaciones bien dentro de la franja, y es de puntos donde no hay ninguna.',
-      clearest: 'Más despejado',
-      cloudiest: 'Más nuboso',
     },
     limits: {
       title: 'Lo que la media no cuenta',
@@ -95,8 +91,6 @@ export const cloudHistory = defineTranslations({
       subtitle: 'Nebulosidade média de {{month}}, de oeste para leste',
       noTotality: 'sem totalidade aqui',
       gaps: 'A linha é a média das localidades bem dentro da faixa e fica pontilhada onde não há nenhuma.',
-      clearest: 'Mais limpo',
-      cloudiest: 'Mais nublado',
     },
     limits: {
       title: 'O que as médias não dizem',
@@ -131,8 +125,6 @@ export const cloudHistory = defineTranslations({
       subtitle: 'Nebulozitatea medie din {{month}}, de la vest la est',
       noTotality: 'fără totalitate aici',
       gaps: 'Linia este media localităților aflate bine în interiorul benzii și este punctată unde nu există niciuna.',
-      clearest: 'Cel mai senin',
-      cloudiest: 'Cel mai noros',
     },
     limits: {
       title: 'Ce nu arată mediile',

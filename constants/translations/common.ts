@@ -4,7 +4,6 @@ export const common = defineTranslations({
   en: {
     back: 'Back',
     close: 'Close',
-    cancel: 'Cancel',
     continue: 'Continue',
     retry: 'Try again',
     openSettings: 'Open settings',
@@ -28,7 +27,6 @@ export const common = defineTranslations({
   es: {
     back: 'Atrás',
     close: 'Cerrar',
-    cancel: 'Cancelar',
     continue: 'Continuar',
     retry: 'Reintentar',
     openSettings: 'Abrir ajustes',
@@ -52,7 +50,6 @@ export const common = defineTranslations({
   pt: {
     back: 'Voltar',
     close: 'Fechar',
-    cancel: 'Cancelar',
     continue: 'Continuar',
     retry: 'Tentar de novo',
     openSettings: 'Abrir definições',
@@ -76,7 +73,6 @@ export const common = defineTranslations({
   ro: {
     back: 'Înapoi',
     close: 'Închide',
-    cancel: 'Renunță',
     continue: 'Continuă',
     retry: 'Reîncearcă',
     openSettings: 'Deschide setările',

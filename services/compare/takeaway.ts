@@ -7,7 +7,7 @@ const LEVEL_SCORE_GAP = 0.05;
 /** A forecast this many percentage points clearer outweighs a higher rating. */
 const DECISIVE_FORECAST_GAP_PCT = 30;
 
-export interface Takeaway {
+interface Takeaway {
   title: string;
   reason: string;
   /** Null when no single place is ahead. */

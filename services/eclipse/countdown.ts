@@ -6,7 +6,7 @@ import type { Circumstances, Milestone, VisibleCircumstances } from './types';
 export type Countdown =
   { kind: 'counting'; target: Milestone } | { kind: 'notVisible' } | { kind: 'passed' };
 
-export interface RemainingTime {
+interface RemainingTime {
   days: number;
   hours: number;
   minutes: number;

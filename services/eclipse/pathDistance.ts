@@ -12,7 +12,7 @@ const MAX_ITERATIONS = 20;
 const MAX_DISTANCE_KM = 5000;
 
 /** A location relative to the shadow's track at its own maximum. Lengths are in Earth radii. */
-export interface TrackOffset {
+interface TrackOffset {
   /** Distance from the shadow axis, positive to the left of its direction of travel. */
   crossTrack: number;
   umbraRadius: number;

@@ -14,7 +14,7 @@ const SEQUENCE_SAMPLE_COUNT = 30;
 const SEQUENCE_SPACING = 20;
 const TARGET_CLEARANCE = 30;
 
-export interface WindowPoint {
+interface WindowPoint {
   x: number;
   y: number;
 }

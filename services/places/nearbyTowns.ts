@@ -11,7 +11,7 @@ import { getDistanceKm, type Coordinates } from '../geo/sphere';
 const INITIAL_SEARCH_RADIUS_KM = 8;
 const SEARCH_RADIUS_GROWTH = 3;
 
-export interface NearbyTown {
+interface NearbyTown {
   town: Town;
   distanceKm: number;
 }

@@ -9,7 +9,7 @@ import { findTimeZone } from './timeZoneLookup';
 /** Range within which a town lends a point its name and elevation. */
 const NEARBY_TOWN_RADIUS_KM = 30;
 
-export interface PointInput extends Coordinates {
+interface PointInput extends Coordinates {
   elevationM?: number | null;
   name?: string | null;
 }

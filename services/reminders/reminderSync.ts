@@ -8,7 +8,7 @@ import { listReminderNotifications, REMINDER_ID_PREFIX } from './reminderNotific
 
 const RETRY_DELAY_MS = 15_000;
 
-export interface ReminderSyncStatus {
+interface ReminderSyncStatus {
   /** Null until the first pass has ended. */
   permission: PermissionState | null;
   hasExactAlarms: boolean;

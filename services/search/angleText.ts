@@ -1,4 +1,4 @@
-export type Axis = 'lat' | 'lon';
+type Axis = 'lat' | 'lon';
 
 /** One coordinate as it was written. */
 export interface WrittenAngle {

@@ -35,7 +35,7 @@ const ABBREVIATIONS = new Map([
   ['tg', 'targu'],
 ]);
 
-export interface TownSearchResult {
+interface TownSearchResult {
   towns: Town[];
   /** True when nothing matched as typed, so that `towns` differ from the query by one letter. */
   isApproximate: boolean;

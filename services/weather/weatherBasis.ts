@@ -4,7 +4,7 @@ import { joinDetails, type Formatter } from '../i18n/formatter';
 import type { CloudOutlook } from './cloudOutlook';
 
 /** What a set of cloud figures is based on. */
-export interface WeatherBasis {
+interface WeatherBasis {
   /** The fetch time of the oldest forecast, or null when no figure is a forecast. */
   fetchedAtMs: number | null;
   hasHistory: boolean;
