@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 import type { EventId } from '../../constants/eclipses';
 import type { Milestone } from '../../services/eclipse';
+import { isHintSafe } from '../../services/eclipseDay/glasses';
 import type { LiveState } from '../../services/eclipseDay/liveState';
 import { getStage } from '../../services/sky/stage';
 import { ContactTable } from '../eclipse/ContactTable';
@@ -73,9 +74,7 @@ export function EclipseDayView({ layout, observation, footer, live, target }: Pr
   const samples = useSkySamples(observation);
   const timeMs = useAnimatedClock(samples);
   const stage = useClockValue((nowMs) => getStage(place, circumstances, nowMs));
-  const offEndMs = useGlassesOffEndMs();
-  // Describing the corona invites a look with the naked eye.
-  const isHintSafe = stage !== 'totality' || offEndMs !== null;
+  const areGlassesOff = useGlassesOffEndMs() !== null;
   return (
     <>
       <SceneFrame layout={layout} caption={getLiveCaption(t, live)} label={t('sky.scene')}>
@@ -96,7 +95,11 @@ export function EclipseDayView({ layout, observation, footer, live, target }: Pr
         </Column>
         <PositionNotice />
         <Text isCentered testID="sky-hint">
-          {t(isHintSafe ? `skyStages.${stage}.hint` : 'safety.summary.sky.body')}
+          {t(
+            isHintSafe(stage, areGlassesOff)
+              ? `skyStages.${stage}.hint`
+              : 'safety.summary.sky.body',
+          )}
         </Text>
         <EdgeNotice observation={observation} />
         <OtherEventNotice todaysEventId={eventId} />

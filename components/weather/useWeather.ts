@@ -9,13 +9,10 @@ import {
   getForecastLocationId,
   listForecastLocations,
 } from '../../services/weather/forecastLocation';
+import { getForecastStatus, type ForecastStatus } from '../../services/weather/forecastStatus';
 import { useDatabase } from '../root/appContext';
 import { useForecastRefresh, type ForecastRefresh } from './useForecastRefresh';
 import { useForecastWindowState } from './useForecastWindowState';
-
-/** Why a place has no forecast outlook, or `ready` when it has one. */
-type ForecastStatus =
-  'ready' | 'upcoming' | 'closed' | 'notVisible' | 'loading' | 'failed' | 'noValues';
 
 export interface Weather {
   outlooks: CloudOutlooks;
@@ -50,12 +47,14 @@ export function useWeather(
   const refresh = useForecastRefresh({ locations, includesModels });
 
   function getStatus(observation: Observation): ForecastStatus {
-    if (observation.circumstances.status === 'none') return 'notVisible';
-    if (windowState !== 'open') return windowState;
-    if (outlooks.get(observation.place.key)?.basis === 'forecast') return 'ready';
-    if (refresh.failure) return 'failed';
-    const isCached = cache.getForecast(getForecastLocationId(observation)) !== null;
-    return isCached && !refresh.isFetching ? 'noValues' : 'loading';
+    return getForecastStatus({
+      isEclipseVisible: observation.circumstances.status !== 'none',
+      windowState,
+      hasOutlook: outlooks.get(observation.place.key)?.basis === 'forecast',
+      isCached: isWindowOpen && cache.getForecast(getForecastLocationId(observation)) !== null,
+      isFetching: refresh.isFetching,
+      hasFailed: Boolean(refresh.failure),
+    });
   }
 
   return { outlooks, refresh, getStatus };

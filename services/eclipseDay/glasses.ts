@@ -1,6 +1,7 @@
 /** The one rule for eye protection. The screen and the spoken cues both derive from it. */
 import { GLASSES_OFF_DELAY_MS, GLASSES_ON_LEAD_MS } from '../../constants/eclipseDay';
 import type { Circumstances, TimeWindow } from '../eclipse';
+import type { Stage } from '../sky/stage';
 
 /** Every state but `off` means glasses on, and names the reason. */
 export type GlassesState =
@@ -34,4 +35,9 @@ export function getGlassesState(
   if (nowMs >= offWindow.endMs) return 'afterTotality';
   if (!isConfirmed) return 'unconfirmed';
   return nowMs >= offWindow.startMs ? 'off' : 'beforeTotality';
+}
+
+/** Describing the corona invites a look with the naked eye, so it requires glasses to be off. */
+export function isHintSafe(stage: Stage, areGlassesOff: boolean): boolean {
+  return stage !== 'totality' || areGlassesOff;
 }
