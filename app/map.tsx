@@ -4,13 +4,13 @@ import { useMemo } from 'react';
 import { MapScreen } from '../components/map/MapScreen';
 import { useEventId } from '../components/plans/useSelection';
 import { BadLinkScreen } from '../components/spotDetail/BadLinkScreen';
-import { resolveMapLink } from '../services/map/mapLink';
+import { parseMapParams } from '../services/links/parseMapParams';
 
 export default function MapRoute() {
   const { params } = useRoute();
   const selectedEventId = useEventId();
   const link = useMemo(
-    () => resolveMapLink({ ...params }, selectedEventId),
+    () => parseMapParams({ ...params }, selectedEventId),
     [params, selectedEventId],
   );
   if ('error' in link) return <BadLinkScreen error={link.error} />;

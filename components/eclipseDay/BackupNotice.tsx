@@ -1,20 +1,17 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { useReminderSync } from '../reminders/ReminderSyncProvider';
+import { useNotificationPermissions } from '../reminders/useNotificationPermissions';
 import { useDeviceActions } from '../root/useDeviceActions';
 import { Notice } from '../ui/Notice';
 import { useSessionState } from './eclipseDayContext';
-import { useCueSetup } from './useCueSetup';
 
 /** Says why the "glasses on" notification cannot be scheduled. Renders nothing when it can. */
 export function BackupNotice() {
   const { t } = useTranslation();
   const { openAppSettings } = useDeviceActions();
-  const { requestBackupPermissions } = useCueSetup();
   const { hasBackupFailed } = useSessionState();
-  const { permission, hasExactAlarms } = useStore(useReminderSync().status);
+  const { permission, hasExactAlarms, requestMissingPermissions } = useNotificationPermissions();
   const isPermissionMissing =
     permission === 'denied' ||
     permission === 'undetermined' ||
@@ -24,7 +21,7 @@ export function BackupNotice() {
   const permissionAction =
     permission === 'denied'
       ? { label: t('common.openSettings'), onPress: openAppSettings }
-      : { label: t('glasses.backup.allow'), onPress: () => void requestBackupPermissions() };
+      : { label: t('glasses.backup.allow'), onPress: () => void requestMissingPermissions() };
   return (
     <Notice
       tone="warning"

@@ -1,4 +1,4 @@
-import { useReminderSync } from '../reminders/ReminderSyncProvider';
+import { useNotificationPermissions } from '../reminders/useNotificationPermissions';
 import { useDatabase, useServices } from '../root/appContext';
 import { useFormatter } from '../root/LocaleProvider';
 import { useEclipseDay } from './eclipseDayContext';
@@ -8,23 +8,15 @@ export function useCueSetup() {
   const { speech } = useServices();
   const { settings } = useDatabase();
   const { requestLocation } = useEclipseDay();
-  const reminderSync = useReminderSync();
-
-  async function requestBackupPermissions(): Promise<void> {
-    await reminderSync.requestPermission();
-    const { permission, hasExactAlarms } = reminderSync.status.getState();
-    if (permission === 'granted' && !hasExactAlarms) {
-      await reminderSync.requestExactAlarmPermission();
-    }
-  }
+  const { requestMissingPermissions } = useNotificationPermissions();
 
   async function setCuesEnabled(cuesEnabled: boolean): Promise<void> {
     settings.update({ cuesEnabled });
     if (!cuesEnabled) return;
     speech.speak(t('cues.soundCheck'), language);
     await requestLocation();
-    await requestBackupPermissions();
+    await requestMissingPermissions();
   }
 
-  return { setCuesEnabled, requestBackupPermissions };
+  return { setCuesEnabled };
 }

@@ -3,30 +3,19 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MAX_COMPACT_FONT_SCALE, SPACING, TYPOGRAPHY } from '../../constants/theme';
-import { MS_PER_SECOND } from '../../constants/units';
-import { getSkyGeometry, type MilestoneId } from '../../services/eclipse';
+import { getSkyGeometry } from '../../services/eclipse';
 import { joinDetails } from '../../services/i18n/formatter';
 import { getStage } from '../../services/sky/stage';
 import { useFormatter } from '../root/LocaleProvider';
-import { Chip } from '../ui/Chip';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { usePreviewMilestoneId } from './usePreviewMilestoneId';
 import type { PreviewPlayback } from './usePreviewPlayback';
 import type { VisibleObservation } from './viewProps';
 
 interface Props {
   observation: VisibleObservation;
   playback: PreviewPlayback;
-}
-
-function useMilestoneId({ observation, playback }: Props): MilestoneId | undefined {
-  return useStore(
-    playback.readout,
-    (readoutMs) =>
-      observation.circumstances.milestones.find(
-        ({ timeMs }) => Math.abs(timeMs - readoutMs) < MS_PER_SECOND / 2,
-      )?.id,
-  );
 }
 
 function useStage({ observation: { place, circumstances }, playback }: Props) {
@@ -38,7 +27,7 @@ export function PreviewReadout({ isNarrow, ...props }: Props & { isNarrow: boole
   const { t, formatCoverage, formatDegrees, formatTime } = useFormatter();
   const { eventId, place, utcOffsetMin } = props.observation;
   const timeMs = useStore(props.playback.readout);
-  const milestoneId = useMilestoneId(props);
+  const milestoneId = usePreviewMilestoneId(props.observation, props.playback);
   const stage = useStage(props);
 
   const { obscuration, sunAltDeg } = getSkyGeometry(eventId, place, timeMs);
@@ -68,36 +57,6 @@ export function PreviewReadout({ isNarrow, ...props }: Props & { isNarrow: boole
         {stage === 'belowHorizon' && milestoneId !== 'sunset' ? t('eclipse.belowHorizon') : details}
       </Text>
     </Column>
-  );
-}
-
-export function JumpButtons({ isNarrow, ...props }: Props & { isNarrow: boolean }) {
-  const { t } = useTranslation();
-  const selectedId = useMilestoneId(props);
-  const { status, milestones } = props.observation.circumstances;
-  // Five phases fill a narrow row, leaving no room for a horizon crossing.
-  const targets =
-    isNarrow && status === 'total'
-      ? milestones.filter(({ id }) => id !== 'sunrise' && id !== 'sunset')
-      : milestones;
-  return (
-    <Row isWrapping gap="xs" role="radiogroup" aria-label={t('sky.preview.jumpTo')}>
-      {targets.map(({ id, timeMs }) => (
-        <Chip
-          key={id}
-          isFlexible
-          role="radio"
-          label={
-            id === 'max' || id === 'sunrise' || id === 'sunset'
-              ? t(`sky.preview.${id}`)
-              : id.toUpperCase()
-          }
-          spokenLabel={t(`eclipse.milestone.${id}`)}
-          isSelected={id === selectedId}
-          onPress={() => props.playback.jumpToTime(timeMs)}
-        />
-      ))}
-    </Row>
   );
 }
 

@@ -3,8 +3,7 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import Svg, { Line } from 'react-native-svg';
 
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
-import type { VisibleCircumstances } from '../../services/eclipse';
-import { isSunUpAt } from '../../services/sky/stage';
+import { isSunUpAt, type VisibleCircumstances } from '../../services/eclipse';
 import { getProgressAt, type Timeline } from '../../services/sky/timeline';
 import { createThemedStyles, useColors } from '../ui/theme';
 import { useElementSize } from '../ui/useElementSize';

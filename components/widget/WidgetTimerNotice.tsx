@@ -1,8 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { useReminderSync } from '../reminders/ReminderSyncProvider';
+import { useNotificationPermissions } from '../reminders/useNotificationPermissions';
 import { useServices } from '../root/appContext';
 import { Notice } from '../ui/Notice';
 
@@ -10,8 +9,7 @@ import { Notice } from '../ui/Notice';
 export function WidgetTimerNotice() {
   const { t } = useTranslation();
   const platform = useServices().widget.getPlatform();
-  const reminderSync = useReminderSync();
-  const { hasExactAlarms } = useStore(reminderSync.status);
+  const { hasExactAlarms, requestExactAlarmPermission } = useNotificationPermissions();
   if (platform !== 'android' || hasExactAlarms) return null;
   return (
     <Notice
@@ -21,7 +19,7 @@ export function WidgetTimerNotice() {
       body={t('widget.timerNotice.body')}
       action={{
         label: t('reminders.inexact.allow'),
-        onPress: () => void reminderSync.requestExactAlarmPermission(),
+        onPress: () => void requestExactAlarmPermission(),
       }}
     />
   );

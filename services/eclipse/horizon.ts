@@ -5,6 +5,7 @@ import { normalizeBearing } from '../geo/sphere';
 import { clamp } from '../math/clamp';
 import type { ContactPair } from './contacts';
 import { getShadowState, type ShadowModel, type ShadowState } from './shadow';
+import type { VisibleCircumstances } from './types';
 
 const SIN_HORIZON_ALTITUDE = Math.sin(HORIZON_ALTITUDE_DEG * RAD_PER_DEG);
 const SIN_ALTITUDE_TOLERANCE = 1e-7;
@@ -73,4 +74,10 @@ export function findHorizonCrossings(model: ShadowModel, interval: ContactPair):
     else crossings.sunrise = findCrossing(model, egress, ingress);
   }
   return crossings;
+}
+
+/** False before C1, and not valid after C4. */
+export function isSunUpAt({ milestones }: VisibleCircumstances, timeMs: number): boolean {
+  const latest = milestones.findLast((milestone) => milestone.timeMs <= timeMs);
+  return latest !== undefined && latest.isVisible && latest.id !== 'sunset';
 }

@@ -13,6 +13,7 @@ export {
   getNextEventId,
   parseEventId,
 } from './events';
+export { isSunUpAt } from './horizon';
 export type { Observer } from './observer';
 export { findCentralLine, getEdgeDistanceKm } from './pathDistance';
 export { getSkyGeometry, type SkyGeometry } from './skyGeometry';

@@ -1,12 +1,12 @@
 import { GLASSES_ON_LEAD_MS } from '../../constants/eclipseDay';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../constants/units';
-import type {
-  Circumstances,
-  TimeWindow,
-  TotalCircumstances,
-  VisibleCircumstances,
+import {
+  isSunUpAt,
+  type Circumstances,
+  type TimeWindow,
+  type TotalCircumstances,
+  type VisibleCircumstances,
 } from '../eclipse';
-import { isSunUpAt } from '../sky/stage';
 import type { VibrationPattern } from '../vibration/vibration';
 import { getGlassesOffWindow } from './glasses';
 

@@ -1,6 +1,6 @@
 import { AT_HORIZON_ALTITUDE_DEG } from '../../constants/eclipses';
 import { MS_PER_SECOND } from '../../constants/units';
-import { getSkyGeometry, type Observer, type VisibleCircumstances } from '../eclipse';
+import { getSkyGeometry, isSunUpAt, type Observer, type VisibleCircumstances } from '../eclipse';
 
 const DIAMOND_RING_MS = 15 * MS_PER_SECOND;
 const CRESCENT_OBSCURATION = 0.5;
@@ -17,12 +17,6 @@ export type Stage =
   | 'receding'
   | 'atHorizon'
   | 'belowHorizon';
-
-/** False before C1, and not valid after C4. */
-export function isSunUpAt({ milestones }: VisibleCircumstances, timeMs: number): boolean {
-  const latest = milestones.findLast((milestone) => milestone.timeMs <= timeMs);
-  return latest !== undefined && latest.isVisible && latest.id !== 'sunset';
-}
 
 export function getStage(
   observer: Observer,

@@ -1,11 +1,11 @@
 import type { EventId } from '../../constants/eclipses';
 import type { Place } from '../../database/place';
 import { parseEventId } from '../eclipse';
-import { resolveLinkedPlace } from '../links/linkedPlace';
-import { parseSpotLink, type QueryParams, type SpotLinkError } from '../links/parseSpotLink';
+import { resolveLinkedPlace } from './linkedPlace';
+import { parseSpotLink, type QueryParams, type SpotLinkError } from './parseSpotLink';
 
 /** A `/map` link takes the query of a `/spot` link, in which the point and the event are optional. */
-export function resolveMapLink(
+export function parseMapParams(
   params: QueryParams,
   defaultEventId: EventId,
 ): { eventId: EventId; pin: Place | null } | { error: SpotLinkError } {
