@@ -5,9 +5,9 @@ export const SCENE_COLORS = {
   dayHaze: '#BBD9F5',
   dusk: '#3A2F66',
   afterglow: '#F2A65A',
-  sunCentre: '#FFFCEF',
+  sunCenter: '#FFFCEF',
   sunLimb: '#FFDF8E',
-  lowSunCentre: '#FFD98A',
+  lowSunCenter: '#FFD98A',
   lowSunLimb: '#FFA53D',
   glare: '#FFFFFF',
 } as const;

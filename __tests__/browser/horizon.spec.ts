@@ -43,7 +43,7 @@ test('acceptance 12: denied location and no motion sensors give a static azimuth
 for (const [text, dev] of [
   ['The live compass needs location', { permissions: { location: 'denied' } }],
   ['No compass available', { orientation: { sensors: 'missing' } }],
-  ['The sensors are not responding', { orientation: { sensors: 'silent' } }],
+  ['The sensors are not responding', { orientation: { sensors: 'timedOut' } }],
 ] as const) {
   test(`the static view explains "${text}"`, async ({ page }) => {
     await openHorizonCheck(page, { dev });
@@ -55,7 +55,7 @@ for (const [text, dev] of [
 test('the dial returns to north-up when the sensors fall silent', async ({ page }) => {
   await openHorizonCheck(page, { dev: { orientation: { headingDeg: 50 } } });
   await expectArrowRotation(page, 45);
-  await setDevState(page, 'orientation', { sensors: 'silent' });
+  await setDevState(page, 'orientation', { sensors: 'timedOut' });
   await expect(page.getByTestId('level-line')).toHaveCount(0);
   await expectArrowRotation(page, 95);
 });

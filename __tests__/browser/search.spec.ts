@@ -89,7 +89,7 @@ test('a failed online search leaves the bundled results', async ({ page }) => {
 test('a failed online search can be retried', async ({ page }) => {
   await openSearch(page, 'zermatt', { dev: { network: { mode: 'failing' } } });
   await expect(page.getByText('Search unavailable')).toBeVisible();
-  await setDevState(page, 'network', { mode: 'fine' });
+  await setDevState(page, 'network', { mode: 'normal' });
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(getRow(page, 'Zermatt')).toBeVisible();
 });

@@ -43,7 +43,7 @@ for (const { mode, cause } of [
 test('Try again loads the forecast after a failure', async ({ page }) => {
   await openWeather(page, { dev: { network: { mode: 'failing' } } });
   await expect(page.getByText('Weather unavailable offline')).toBeVisible();
-  await setDevState(page, 'network', { mode: 'fine' });
+  await setDevState(page, 'network', { mode: 'normal' });
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByTestId('hourly-strip')).toBeVisible();
 });
@@ -51,14 +51,14 @@ test('Try again loads the forecast after a failure', async ({ page }) => {
 test('reconnecting loads the forecast', async ({ page }) => {
   await openWeather(page, { dev: { network: { mode: 'offline' } } });
   await expect(page.getByText('Weather unavailable offline')).toBeVisible();
-  await setDevState(page, 'network', { mode: 'fine' });
+  await setDevState(page, 'network', { mode: 'normal' });
   await expect(page.getByTestId('hourly-strip')).toBeVisible();
 });
 
 test('returning to the foreground retries a failed request', async ({ page }) => {
   await openWeather(page, { dev: { network: { mode: 'failing' } } });
   await expect(page.getByText('Weather unavailable offline')).toBeVisible();
-  await setDevState(page, 'network', { mode: 'fine' });
+  await setDevState(page, 'network', { mode: 'normal' });
   await setAppVisibility(page, 'hidden');
   await setAppVisibility(page, 'visible');
   await expect(page.getByTestId('hourly-strip')).toBeVisible();
@@ -80,7 +80,7 @@ for (const [change, time] of [
 test('a late reply for the previous place does not change the current one', async ({ page }) => {
   await openWeather(page, { dev: { network: { mode: 'slow' }, forecast: { scenario: 'cloudy' } } });
   await expect(page.getByTestId('forecast-loading')).toBeVisible();
-  await setDevState(page, 'network', { mode: 'fine' });
+  await setDevState(page, 'network', { mode: 'normal' });
   await setDevState(page, 'forecast', { scenario: 'clear' });
   await page.getByRole('button', { name: 'Change place' }).click();
   await page.getByTestId('search-screen').locator('input').fill('Luxor');

@@ -15,22 +15,24 @@ import { Text } from '../ui/Text';
 import { ThemeContext } from '../ui/theme';
 
 export function TakeawayCard({ rows }: { rows: ComparisonRow[] }) {
-  const { title, reason, winner } = createTakeaway(useFormatter(), rows);
+  const { title, reason, recommended } = createTakeaway(useFormatter(), rows);
   const openSpot = useOpenSpot();
-  const openWinner = winner ? () => openSpot(winner.eventId, winner.place) : undefined;
+  const openRecommended = recommended
+    ? () => openSpot(recommended.eventId, recommended.place)
+    : undefined;
   return (
     <ThemeContext value="night">
-      <Card onPress={openWinner} style={styles.card} testID="takeaway">
+      <Card onPress={openRecommended} style={styles.card} testID="takeaway">
         <Row gap="md">
-          {winner ? (
-            <EclipseDrawing observation={winner} size={52} />
+          {recommended ? (
+            <EclipseDrawing observation={recommended} size={52} />
           ) : (
             <Icon icon={Scale} size={28} color="accent" />
           )}
           <Column isFlexible gap="xs">
             <Row justify="space-between">
               <Text variant="heading">{title}</Text>
-              {winner && <Icon icon={ChevronRight} size={18} color="muted" />}
+              {recommended && <Icon icon={ChevronRight} size={18} color="muted" />}
             </Row>
             <Text variant="caption" color="muted">
               {reason}

@@ -7,7 +7,7 @@ import type { Point } from '../../database/bundled/mapGeometry';
 import { findPlaceAt, placeAnnotations } from '../../services/map/annotations';
 import { toScreenPoint, zoomCamera } from '../../services/map/camera';
 import { BACKDROP_SCALE, buildCanvas, OVERSCAN_PT } from '../../services/map/canvas';
-import { unproject } from '../../services/map/projection';
+import { unprojectPoint } from '../../services/map/projection';
 import { useFormatter } from '../root/LocaleProvider';
 import { AnnotationDrawing } from './AnnotationDrawing';
 import { DraggablePin } from './DraggablePin';
@@ -43,7 +43,7 @@ export function BundledMap({ model }: { model: MapModel }) {
     [viewport, layout, canvas, markers, pin, formatter],
   );
 
-  const dropPin = (worldPoint: Point) => model.onPinDrop(unproject(worldPoint));
+  const dropPin = (worldPoint: Point) => model.onPinDrop(unprojectPoint(worldPoint));
   const wheelProps = useWheelZoom(cameraState);
   const gesture = useMapGestures(size, cameraState, {
     onLongPress: dropPin,
@@ -85,7 +85,7 @@ export function BundledMap({ model }: { model: MapModel }) {
           pin={pin}
           size={size}
           liveCamera={liveCamera}
-          onDrag={(worldPoint) => model.onPinDrag(unproject(worldPoint))}
+          onDrag={(worldPoint) => model.onPinDrag(unprojectPoint(worldPoint))}
           onDrop={dropPin}
         />
       )}

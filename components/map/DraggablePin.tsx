@@ -13,7 +13,7 @@ import { PIN_SIZE } from '../../constants/map';
 import type { Point } from '../../database/bundled/mapGeometry';
 import type { Coordinates } from '../../services/geo/sphere';
 import { getScale, toScreenPoint, type Camera, type ViewSize } from '../../services/map/camera';
-import { project } from '../../services/map/projection';
+import { projectCoordinates } from '../../services/map/projection';
 import { useMapColors } from './useMapColors';
 
 const TOUCH_SIZE = 56;
@@ -29,8 +29,8 @@ interface Props {
 
 export function DraggablePin({ pin, size: { width, height }, liveCamera, onDrag, onDrop }: Props) {
   const colors = useMapColors();
-  const worldPoint = useSharedValue(project(pin));
-  useEffect(() => worldPoint.set(project(pin)), [pin, worldPoint]);
+  const worldPoint = useSharedValue(projectCoordinates(pin));
+  useEffect(() => worldPoint.set(projectCoordinates(pin)), [pin, worldPoint]);
 
   const drag = usePanGesture({
     minDistance: 1,

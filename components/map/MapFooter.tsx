@@ -25,7 +25,7 @@ export function MapFooter({ camera, hasAttribution }: { camera: Camera; hasAttri
         role="img"
         aria-label={t('map.scale', { distance })}
         gap="sm"
-        style={styles.plate}
+        style={styles.label}
         testID="map-scale"
       >
         <View style={[styles.bar, { width }]} />
@@ -36,7 +36,7 @@ export function MapFooter({ camera, hasAttribution }: { camera: Camera; hasAttri
           variant="footnote"
           color="muted"
           numberOfLines={1}
-          style={[styles.plate, styles.attribution]}
+          style={[styles.label, styles.attribution]}
         >
           {ATTRIBUTION}
         </Text>
@@ -47,7 +47,7 @@ export function MapFooter({ camera, hasAttribution }: { camera: Camera; hasAttri
 
 const useStyles = createThemedStyles((colors) => ({
   footer: { pointerEvents: 'none' },
-  plate: {
+  label: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
     borderRadius: RADII.pill,

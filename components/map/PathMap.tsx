@@ -7,7 +7,7 @@ import { SPACING } from '../../constants/theme';
 import type { Place } from '../../database/place';
 import type { ViewSize } from '../../services/map/camera';
 import { getPlaceCamera, getWholePathCamera, revealPoint } from '../../services/map/framing';
-import { unproject } from '../../services/map/projection';
+import { unprojectPoint } from '../../services/map/projection';
 import { getObservation } from '../../services/places/observation';
 import { createPointPlace } from '../../services/places/pointPlace';
 import { useSelectedPlace } from '../plans/useSelection';
@@ -102,7 +102,9 @@ export function PathMap({ eventId, initialPin, size }: Props) {
             onRemove={() => placePin(null)}
           />
         ) : (
-          <HintCard onDropPin={() => placePin(createPointPlace(unproject([camera.x, camera.y])))} />
+          <HintCard
+            onDropPin={() => placePin(createPointPlace(unprojectPoint([camera.x, camera.y])))}
+          />
         )}
       </View>
     </>

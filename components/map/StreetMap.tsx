@@ -5,7 +5,7 @@ import { toWorldPoint } from '../../services/map/camera';
 import type { MapLabel } from '../../services/map/labelShapes';
 import { listOverlaysAtZoom } from '../../services/map/overlays';
 import { getBoundsCenter, padBounds } from '../../services/map/planar';
-import { unproject } from '../../services/map/projection';
+import { unprojectPoint } from '../../services/map/projection';
 import type { TileMap, TileMapSymbol } from '../../services/map/tileMap';
 import { useFormatter } from '../root/LocaleProvider';
 import { useThemeName } from '../ui/theme';
@@ -57,7 +57,7 @@ export function StreetMap({ model, tileMap: TileMapView, onTilesLoaded }: Props)
     })),
     ...labels.map((label) => ({
       key: [themeName, label.text, label.box].join(),
-      coordinates: unproject(toWorldPoint(viewport, getBoundsCenter(label.box))),
+      coordinates: unprojectPoint(toWorldPoint(viewport, getBoundsCenter(label.box))),
       content: <LabelIcon label={label} />,
     })),
   ];

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { CLOUD_COLORS } from '../../constants/weather';
-import type { Verdict } from '../../services/weather/conditions';
+import type { CloudVerdict } from '../../services/weather/conditions';
 
 /** A cumulus outline, 100 wide and 50 high. */
 const CUMULUS_PATH =
@@ -14,7 +14,7 @@ const CIRRUS_PATH =
 type Cumulus = [x: number, y: number, scale: number, shade: 'front' | 'back'];
 
 /** In paint order, on a 100 × 100 canvas. */
-const CUMULUS_LAYOUTS: Record<Verdict, Cumulus[]> = {
+const CUMULUS_LAYOUTS: Record<CloudVerdict, Cumulus[]> = {
   clear: [],
   highCloud: [],
   mostlyClear: [[2, 67, 0.42, 'front']],
@@ -34,7 +34,7 @@ const CUMULUS_LAYOUTS: Record<Verdict, Cumulus[]> = {
 };
 
 /** Illustrates `verdict` over a square parent. */
-export function CloudOverlay({ verdict }: { verdict: Verdict }) {
+export function CloudOverlay({ verdict }: { verdict: CloudVerdict }) {
   const gradientIds = { front: useId(), back: useId() };
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

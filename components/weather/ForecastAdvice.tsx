@@ -3,7 +3,7 @@ import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 
 import type { VisibleCircumstances } from '../../services/eclipse';
 import type { ForecastOutlook } from '../../services/weather/cloudOutlook';
-import { getHeatRisk, getVerdict } from '../../services/weather/conditions';
+import { getHeatRisk, getCloudVerdict } from '../../services/weather/conditions';
 import { useFormatter } from '../root/LocaleProvider';
 import { Notice } from '../ui/Notice';
 
@@ -28,7 +28,7 @@ export function ForecastAdvice({ outlook, circumstances }: Props) {
           body={t('forecast.heat.advice')}
         />
       )}
-      {getVerdict(outlook, circumstances.max) === 'highCloud' && (
+      {getCloudVerdict(outlook, circumstances.max) === 'highCloud' && (
         <Notice
           tone="info"
           icon={Haze}

@@ -4,7 +4,7 @@ import type { VisibleCircumstances } from '../../services/eclipse';
 import type { Observation } from '../../services/places/observation';
 import type { ForecastSpot } from '../../services/weather/clearerNearby';
 import type { ForecastOutlook } from '../../services/weather/cloudOutlook';
-import { getVerdict } from '../../services/weather/conditions';
+import { getCloudVerdict } from '../../services/weather/conditions';
 import { getForecastConfidence } from '../../services/weather/confidence';
 import { useFormatter } from '../root/LocaleProvider';
 import { Card } from '../ui/Card';
@@ -32,7 +32,7 @@ export function ForecastSections(props: Props) {
   const { t, formatTime } = useFormatter();
   const { eventId, utcOffsetMin } = observation;
   const { max } = circumstances;
-  const verdict = getVerdict(outlook, max);
+  const verdict = getCloudVerdict(outlook, max);
   const confidence = getForecastConfidence(outlook.forecast, max);
   return (
     <>

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Observation } from '../../services/places/observation';
-import { getVerdict } from '../../services/weather/conditions';
+import { getCloudVerdict } from '../../services/weather/conditions';
 import { getForecastConfidence } from '../../services/weather/confidence';
 import { useFormatter } from '../root/LocaleProvider';
 import { Card } from '../ui/Card';
@@ -29,7 +29,7 @@ export function ForecastSummaryCard({ observation }: { observation: Observation 
         <>
           <Card testID="forecast-summary">
             <CardHeading
-              title={t(`forecast.verdict.${getVerdict(outlook, max)}`)}
+              title={t(`forecast.verdict.${getCloudVerdict(outlook, max)}`)}
               subtitle={t('forecast.atMaximum', { time: formatTime(max, utcOffsetMin) })}
             />
             <UncertaintyBadge confidence={getForecastConfidence(outlook.forecast, max)} />

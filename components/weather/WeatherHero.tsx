@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { Observation } from '../../services/places/observation';
-import type { Verdict } from '../../services/weather/conditions';
+import type { CloudVerdict } from '../../services/weather/conditions';
 import { EclipseDrawing } from '../eclipse/EclipseDrawing';
 import { useFormatter } from '../root/LocaleProvider';
 import { Column, Row } from '../ui/Layout';
@@ -13,7 +13,7 @@ const DRAWING_SIZE = 116;
 
 interface Props {
   observation: Observation;
-  verdict: Verdict;
+  verdict: CloudVerdict;
   /** The period that the verdict covers. */
   period: string;
   title: string;

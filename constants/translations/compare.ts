@@ -38,7 +38,7 @@ export const compare = defineTranslations({
     },
     clearer: {
       title: 'The forecast favours {{name}}',
-      reason: '{{cloud}} cloud at maximum. {{leader}} rates higher, but expects {{leaderCloud}}.',
+      reason: '{{cloud}} cloud at maximum. {{topName}} rates higher, but expects {{topCloud}}.',
     },
     none: {
       title: 'None of these is sure of totality',
@@ -83,7 +83,7 @@ export const compare = defineTranslations({
     clearer: {
       title: 'La previsión favorece a {{name}}',
       reason:
-        'Un {{cloud}} de nubes en el máximo. {{leader}} tiene mejor valoración, pero espera un {{leaderCloud}}.',
+        'Un {{cloud}} de nubes en el máximo. {{topName}} tiene mejor valoración, pero espera un {{topCloud}}.',
     },
     none: {
       title: 'Ninguno tiene asegurada la totalidad',
@@ -128,7 +128,7 @@ export const compare = defineTranslations({
     clearer: {
       title: 'A previsão favorece {{name}}',
       reason:
-        '{{cloud}} de nuvens no máximo. {{leader}} tem melhor avaliação, mas espera {{leaderCloud}}.',
+        '{{cloud}} de nuvens no máximo. {{topName}} tem melhor avaliação, mas espera {{topCloud}}.',
     },
     none: {
       title: 'Nenhum tem a totalidade garantida',
@@ -173,7 +173,7 @@ export const compare = defineTranslations({
     clearer: {
       title: 'Prognoza favorizează {{name}}',
       reason:
-        '{{cloud}} nori la maxim. {{leader}} are o evaluare mai bună, dar se anunță {{leaderCloud}}.',
+        '{{cloud}} nori la maxim. {{topName}} are o evaluare mai bună, dar se anunță {{topCloud}}.',
     },
     none: {
       title: 'Niciunul nu are totalitatea asigurată',

@@ -44,7 +44,7 @@ export const horizon = defineTranslations({
         title: 'No compass available',
         body: 'The motion sensors are missing or switched off. Find the bearing above with a map or another compass.',
       },
-      silent: {
+      timedOut: {
         title: 'The sensors are not responding',
         body: 'Hold the device upright, or find the bearing above with a map or another compass.',
       },
@@ -107,7 +107,7 @@ export const horizon = defineTranslations({
         title: 'Brújula no disponible',
         body: 'Faltan los sensores de movimiento o están desactivados. Busca el rumbo de arriba con un mapa u otra brújula.',
       },
-      silent: {
+      timedOut: {
         title: 'Los sensores no responden',
         body: 'Sujeta el dispositivo en vertical o busca el rumbo de arriba con un mapa u otra brújula.',
       },
@@ -170,7 +170,7 @@ export const horizon = defineTranslations({
         title: 'Bússola indisponível',
         body: 'Os sensores de movimento não existem ou estão desligados. Procure o rumo acima com um mapa ou outra bússola.',
       },
-      silent: {
+      timedOut: {
         title: 'Os sensores não respondem',
         body: 'Segure o dispositivo na vertical ou procure o rumo acima com um mapa ou outra bússola.',
       },
@@ -233,7 +233,7 @@ export const horizon = defineTranslations({
         title: 'Busola nu este disponibilă',
         body: 'Senzorii de mișcare lipsesc sau sunt opriți. Găsește direcția de mai sus cu o hartă ori cu altă busolă.',
       },
-      silent: {
+      timedOut: {
         title: 'Senzorii nu răspund',
         body: 'Ține dispozitivul vertical sau găsește direcția de mai sus cu o hartă ori cu altă busolă.',
       },

@@ -3,7 +3,7 @@ import { RequestError, type RequestFailure } from '../../services/http/fetchJson
 import { createDevStore } from '../devStore';
 
 export const NETWORK_MODES = [
-  'fine',
+  'normal',
   'slow',
   'timeout',
   'failing',
@@ -18,7 +18,7 @@ const SIMULATIONS: Record<
   Exclude<NetworkMode, 'live'>,
   { latencyMs: number; failure?: RequestFailure }
 > = {
-  fine: { latencyMs: 100 },
+  normal: { latencyMs: 100 },
   slow: { latencyMs: 5000 },
   timeout: { latencyMs: REQUEST_TIMEOUT_MS, failure: 'timeout' },
   failing: { latencyMs: 100, failure: 'rejected' },
@@ -26,7 +26,7 @@ const SIMULATIONS: Record<
   offline: { latencyMs: 0, failure: 'offline' },
 };
 
-export const networkStore = createDevStore<{ mode: NetworkMode }>('network', { mode: 'fine' });
+export const networkStore = createDevStore<{ mode: NetworkMode }>('network', { mode: 'normal' });
 
 /** Answers a request as the panel's network mode dictates. Only `live` reaches the network. */
 export async function simulateRequest<Result>(

@@ -8,7 +8,7 @@ import { createDevStore } from '../devStore';
 
 const SAMPLE_INTERVAL_MS = 33;
 
-export const SENSOR_MODES = ['working', 'silent', 'missing'] as const;
+export const SENSOR_MODES = ['working', 'timedOut', 'missing'] as const;
 
 interface OrientationState {
   /** Magnetic bearing that the holder faces. */

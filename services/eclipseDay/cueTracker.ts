@@ -4,7 +4,7 @@ import type { Cue } from './cueSchedule';
 /** A taken cue that is this far ahead again, after a clock or place change, is due once more. */
 const REPEAT_THRESHOLD_MS = 5 * MS_PER_SECOND;
 
-/** Hands out each cue of a schedule once. The schedule can change between calls. */
+/** Returns each cue id once per time it becomes due. The schedule can change between calls. */
 export function createCueTracker<Id>() {
   const takenIds = new Set<Id>();
   return {

@@ -4,10 +4,10 @@ import type { CompassQuality } from '../orientation/orientation';
 import { getAim, type Aim } from './aim';
 import { getDeclinationDeg } from './declination';
 
-const SILENCE_TIMEOUT_MS = 1500;
+const SAMPLE_TIMEOUT_MS = 1500;
 
 export type CompassStatus =
-  'calibrated' | 'uncalibrated' | 'silent' | 'unavailable' | 'locationDenied';
+  'calibrated' | 'uncalibrated' | 'timedOut' | 'unavailable' | 'locationDenied';
 
 export type CompassServices = Pick<AppServices, 'clock' | 'location' | 'orientation'>;
 
@@ -53,16 +53,16 @@ export function startCompassSession(
   }
 
   function startSampling(): void {
-    const silenceTimer = setInterval(() => {
-      if (!hasRecentSample) setStatus('silent');
+    const sampleTimer = setInterval(() => {
+      if (!hasRecentSample) setStatus('timedOut');
       hasRecentSample = false;
-    }, SILENCE_TIMEOUT_MS);
+    }, SAMPLE_TIMEOUT_MS);
     const stopAttitude = orientation.watchAttitude((attitude) => {
       hasRecentSample = true;
       if (quality !== 'failed') onAim(getAim(attitude, declinationDeg));
       setStatus(quality === 'failed' ? 'unavailable' : quality);
     });
-    cleanups.push(stopAttitude, () => clearInterval(silenceTimer));
+    cleanups.push(stopAttitude, () => clearInterval(sampleTimer));
   }
 
   async function updateDeclination(): Promise<void> {

@@ -13,7 +13,7 @@ import { listCountryLabels, listMarkerLabels, listOverlayLabels } from './labelC
 import { listLabelsAround, type MapLabel } from './labelShapes';
 import { placeMarkers, type MapMarker } from './markers';
 import { containsBounds, getBoundsAround, getPointDistance, padBounds } from './planar';
-import { project } from './projection';
+import { projectCoordinates } from './projection';
 import { listProminentTowns } from './prominentTowns';
 
 export const TOWN_DOT_RADIUS = 2;
@@ -72,7 +72,7 @@ export function placeAnnotations(input: AnnotationInput): Annotations {
   }
 
   function placeTown(town: Town): void {
-    const point = toScreenPoint(viewport, project(town));
+    const point = toScreenPoint(viewport, projectCoordinates(town));
     const clearance = getBoundsAround(point, TOWN_CLEARANCE_PT);
     if (!containsBounds(viewBox, clearance) || !collisions.isFree(clearance)) return;
     const kind = town.population >= MIN_CITY_POPULATION ? 'city' : 'town';
@@ -83,7 +83,7 @@ export function placeAnnotations(input: AnnotationInput): Annotations {
   }
 
   for (const box of controlBoxes) collisions.addBox(box);
-  if (pin) collisions.addBox(getPinBox(toScreenPoint(viewport, project(pin))));
+  if (pin) collisions.addBox(getPinBox(toScreenPoint(viewport, projectCoordinates(pin))));
   for (const { point } of markers) collisions.addBox(getBoundsAround(point, MARKER_RADIUS));
   const namedMarkers = markers.filter(({ kind }) => hasPlaceNames || kind === 'saved');
   const towns = hasPlaceNames ? listProminentTowns(viewport) : [];

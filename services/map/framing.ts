@@ -14,7 +14,7 @@ import {
 } from './camera';
 import { getOverlay, getOverlayGeometry } from './overlays';
 import { getBounds, interpolatePoint } from './planar';
-import { project, unproject } from './projection';
+import { projectCoordinates, unprojectPoint } from './projection';
 
 const THUMBNAIL_MAX_ZOOM = 5.8;
 const THUMBNAIL_PADDING_PT = 36;
@@ -23,7 +23,7 @@ const PLACE_AREA_FRACTIONS = { width: 0.7, height: 0.45 };
 
 function findNearestCentralPoint(eventId: EventId, place: Coordinates): Point {
   const points = getOverlayGeometry(getOverlay(eventId, 'centralLine')).outlines.flat();
-  const distancesKm = points.map((point) => getDistanceKm(place, unproject(point)));
+  const distancesKm = points.map((point) => getDistanceKm(place, unprojectPoint(point)));
   return points[distancesKm.indexOf(Math.min(...distancesKm))]!;
 }
 
@@ -46,7 +46,7 @@ export function getWholePathCamera(eventId: EventId, size: ViewSize, clearArea: 
 /** Centres on `place`, zoomed out far enough to reach the path. */
 export function getPlaceCamera(eventId: EventId, place: Coordinates, size: ViewSize): Camera {
   const nearest = findNearestCentralPoint(eventId, place);
-  const opposite = interpolatePoint(nearest, project(place), 2);
+  const opposite = interpolatePoint(nearest, projectCoordinates(place), 2);
   const area = {
     width: size.width * PLACE_AREA_FRACTIONS.width,
     height: size.height * PLACE_AREA_FRACTIONS.height,
@@ -56,7 +56,7 @@ export function getPlaceCamera(eventId: EventId, place: Coordinates, size: ViewS
 
 /** Shows `place` together with the nearest part of the path. */
 export function getThumbnailCamera(eventId: EventId, place: Coordinates, size: ViewSize): Camera {
-  const bounds = getBounds([project(place), findNearestCentralPoint(eventId, place)]);
+  const bounds = getBounds([projectCoordinates(place), findNearestCentralPoint(eventId, place)]);
   const area = {
     width: size.width - 2 * THUMBNAIL_PADDING_PT,
     height: size.height - 2 * THUMBNAIL_PADDING_PT,
@@ -66,6 +66,6 @@ export function getThumbnailCamera(eventId: EventId, place: Coordinates, size: V
 
 /** Pans just enough to bring `place` up to the screen row `maxY`. */
 export function revealPoint(viewport: Viewport, place: Coordinates, maxY: number): Camera {
-  const [, y] = toScreenPoint(viewport, project(place));
+  const [, y] = toScreenPoint(viewport, projectCoordinates(place));
   return y > maxY ? panCamera(viewport.camera, 0, maxY - y) : viewport.camera;
 }

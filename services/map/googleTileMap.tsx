@@ -10,13 +10,13 @@ import type { PathOverlay } from '../../database/bundled/pathOverlays';
 import type { Coordinates } from '../geo/sphere';
 import type { Camera } from './camera';
 import { getOverlayGeometry } from './overlays';
-import { project, unproject } from './projection';
+import { projectCoordinates, unprojectPoint } from './projection';
 import type { TileMap, TileMapProps, TileMapSymbol } from './tileMap';
 
 /** Google's Mercator projection ends just beyond 85°. */
 const MERCATOR_BOUNDS: Bounds = [
-  ...project({ lat: 85, lon: -180 }),
-  ...project({ lat: -85, lon: 180 }),
+  ...projectCoordinates({ lat: 85, lon: -180 }),
+  ...projectCoordinates({ lat: -85, lon: 180 }),
 ];
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const SYMBOL_TRACKING_MS = 500;
@@ -30,11 +30,11 @@ function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
 }
 
 function toLatLngs(line: Line): LatLng[] {
-  return line.map((point) => toLatLng(unproject(point)));
+  return line.map((point) => toLatLng(unprojectPoint(point)));
 }
 
 function toGoogleCamera({ x, y, zoom }: Camera) {
-  return { center: toLatLng(unproject([x, y])), zoom, heading: 0, pitch: 0 };
+  return { center: toLatLng(unprojectPoint([x, y])), zoom, heading: 0, pitch: 0 };
 }
 
 /** Lines are solid, because Google Maps on iOS measures dashes in metres on the ground. */
@@ -99,7 +99,7 @@ function GoogleTileMap(props: TileMapProps) {
   async function reportCamera(): Promise<void> {
     const googleCamera = await mapRef.current?.getCamera();
     if (googleCamera?.zoom === undefined) return;
-    const [x, y] = project(toCoordinates(googleCamera.center));
+    const [x, y] = projectCoordinates(toCoordinates(googleCamera.center));
     reportedCameraRef.current = { x, y, zoom: googleCamera.zoom };
     props.onCameraChange(reportedCameraRef.current);
   }

@@ -4,7 +4,7 @@ import type { Place } from '../../database/place';
 import { toScreenPoint, type Viewport } from './camera';
 import { CollisionIndex } from './collisionIndex';
 import { getBoundsAround, intersectsBounds, padBounds } from './planar';
-import { project } from './projection';
+import { projectCoordinates } from './projection';
 
 /** Recommendations are thinned out more than the user's own places. */
 const MIN_GAP_PT: Record<MarkerKind, number> = { selected: 0, saved: 0, best: 8, great: 14 };
@@ -19,11 +19,11 @@ export interface MapMarker {
 /** Ordered by priority. */
 export function listMarkers(placesByKind: Partial<Record<MarkerKind, Place[]>>): MapMarker[] {
   return MARKER_KINDS.flatMap((kind) =>
-    (placesByKind[kind] ?? []).map((place) => ({ kind, place, point: project(place) })),
+    (placesByKind[kind] ?? []).map((place) => ({ kind, place, point: projectCoordinates(place) })),
   );
 }
 
-/** Keeps the markers in view that no marker of higher priority crowds. */
+/** Keeps the markers in `viewport` that are at least MIN_GAP_PT from all of higher priority. */
 export function placeMarkers(markers: MapMarker[], viewport: Viewport): MapMarker[] {
   const collisions = new CollisionIndex();
   const placedMarkers: MapMarker[] = [];

@@ -12,7 +12,7 @@ const POLAR_NORTHING = Math.atanh(Math.sin(POLAR_LAT_DEG * RAD_PER_DEG));
 const POLAR_NORTHING_PER_DEG = RAD_PER_DEG / Math.cos(POLAR_LAT_DEG * RAD_PER_DEG);
 
 /** Returns world units: x runs 0..1 eastwards from 180° W, y southwards with the equator at 0.5. */
-export function project({ lat, lon }: Coordinates): Point {
+export function projectCoordinates({ lat, lon }: Coordinates): Point {
   const absoluteLat = Math.abs(lat);
   const northing =
     absoluteLat <= POLAR_LAT_DEG
@@ -22,7 +22,7 @@ export function project({ lat, lon }: Coordinates): Point {
 }
 
 /** A point outside the world gives the nearest valid coordinates. */
-export function unproject([x, y]: Point): Coordinates {
+export function unprojectPoint([x, y]: Point): Coordinates {
   const northing = Math.abs(0.5 - y) * 2 * Math.PI;
   const absoluteLat =
     northing <= POLAR_NORTHING
@@ -35,11 +35,11 @@ export function unproject([x, y]: Point): Coordinates {
 }
 
 export const WORLD_BOUNDS: Bounds = [
-  ...project({ lat: 90, lon: -180 }),
-  ...project({ lat: -90, lon: 180 }),
+  ...projectCoordinates({ lat: 90, lon: -180 }),
+  ...projectCoordinates({ lat: -90, lon: 180 }),
 ];
 
 /** The east-west ground distance that one world unit spans at `point`. */
 export function getKmPerWorldUnit(point: Point): number {
-  return 360 * KM_PER_DEG * Math.cos(unproject(point).lat * RAD_PER_DEG);
+  return 360 * KM_PER_DEG * Math.cos(unprojectPoint(point).lat * RAD_PER_DEG);
 }

@@ -1,6 +1,6 @@
 import { COORDINATE_SCALE, getTown, loadTownTable, type Town } from '../../database/bundled/towns';
 import { getScale, getWorldBounds, type Viewport } from './camera';
-import { project, unproject } from './projection';
+import { projectCoordinates, unprojectPoint } from './projection';
 
 const CELL_SIZE_PT = 64;
 /** The population threshold falls with the area in view, to zero at ALL_TOWNS_ZOOM. */
@@ -15,8 +15,8 @@ export function listProminentTowns(viewport: Viewport): Town[] {
   const { lats, lons, populations } = loadTownTable();
   const { zoom } = viewport.camera;
   const [left, top, right, bottom] = getWorldBounds(viewport);
-  const { lat: north, lon: west } = unproject([left, top]);
-  const { lat: south, lon: east } = unproject([right, bottom]);
+  const { lat: north, lon: west } = unprojectPoint([left, top]);
+  const { lat: south, lon: east } = unprojectPoint([right, bottom]);
   const minPopulation = zoom >= ALL_TOWNS_ZOOM ? 0 : MIN_POPULATION_AT_ZOOM_0 / 4 ** zoom;
   const columnCount = Math.ceil(getScale(zoom) / CELL_SIZE_PT);
 
@@ -26,7 +26,7 @@ export function listProminentTowns(viewport: Viewport): Town[] {
     if (lat < south || lat > north) continue;
     const lon = lons[index]! / COORDINATE_SCALE;
     if (lon < west || lon > east) continue;
-    const point = project({ lat, lon });
+    const point = projectCoordinates({ lat, lon });
     const cell =
       Math.floor(point[1] * columnCount) * columnCount + Math.floor(point[0] * columnCount);
     if (!townByCell.has(cell)) townByCell.set(cell, getTown(index));

@@ -6,7 +6,7 @@ import type { Coordinates } from '../geo/sphere';
 import { findNearestTown } from './nearbyTowns';
 import { findTimeZone } from './timeZoneLookup';
 
-/** Range within which a town lends a point its name and elevation. */
+/** Maximum distance to the town that supplies the default name and `elevationM`. */
 const NEARBY_TOWN_RADIUS_KM = 30;
 
 interface PointInput extends Coordinates {

@@ -3,8 +3,8 @@ import type { Place } from '../../database/place';
 import { memoizeByIdentity } from '../cache/memoizeByIdentity';
 import { findNearestTown } from './nearbyTowns';
 
-/** Covers the rounding of a town's coordinates in a shared link. */
-const SAME_LOCATION_RADIUS_KM = 0.1;
+/** Maximum distance at which a point uses a town's skyline and cloud rows. */
+const TOWN_DATA_RADIUS_KM = 0.1;
 
 function findTownByKey({ key, lat, lon }: Place): Town | null {
   const [kind, id] = key.split(':');
@@ -17,5 +17,5 @@ function findTownByKey({ key, lat, lon }: Place): Town | null {
 /** The bundled town that `place` is a stored copy of, or whose coordinates it has. */
 export const findTownAt = memoizeByIdentity(
   (place: Place): Town | null =>
-    findTownByKey(place) ?? findNearestTown(place, SAME_LOCATION_RADIUS_KM)?.town ?? null,
+    findTownByKey(place) ?? findNearestTown(place, TOWN_DATA_RADIUS_KM)?.town ?? null,
 );

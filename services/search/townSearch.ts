@@ -45,7 +45,7 @@ function readTownIndex({ offset }: NameMatch): number {
   return Number(readRecordKey(loadSearchIndex().towns, offset));
 }
 
-/** The start of an obscure alias is a puzzling result, so it counts only as a last resort. */
+/** Drops non-exact alias matches unless no other match exists. */
 function omitPartialAliases(matches: NameMatch[]): NameMatch[] {
   const { towns } = loadSearchIndex();
   const otherMatches = matches.filter(

@@ -16,7 +16,7 @@ export interface Skyline extends SkylineRecord {
   verdict: 'above' | 'marginal' | 'hidden';
 }
 
-function getVerdict(clearanceDeg: number): Skyline['verdict'] {
+function classifyClearance(clearanceDeg: number): Skyline['verdict'] {
   if (Math.abs(clearanceDeg) <= MARGINAL_CLEARANCE_DEG) return 'marginal';
   return clearanceDeg > 0 ? 'above' : 'hidden';
 }
@@ -32,6 +32,6 @@ export const getSkyline = memoizeByIdentity(
     if (!record) return null;
     const angleDeg = record.anglesDeg[(record.anglesDeg.length - 1) / 2]!;
     const clearanceDeg = getApparentAltitudeDeg(circumstances.sunAltMaxDeg) - angleDeg;
-    return { ...record, angleDeg, clearanceDeg, verdict: getVerdict(clearanceDeg) };
+    return { ...record, angleDeg, clearanceDeg, verdict: classifyClearance(clearanceDeg) };
   },
 );

@@ -61,14 +61,14 @@ function listSkylinePoints(observation: Observation, halfSpanDeg: number): SkyPo
 }
 
 /** The visible outer contacts, then the peak, which is drawn over them. */
-function listMarkers(observation: Observation, project: Projection): ChartMarker[] {
+function listMarkers(observation: Observation, projectSkyPoint: Projection): ChartMarker[] {
   const { milestones, visiblePeak } = observation.circumstances;
   if (!visiblePeak) return [];
   const contacts = milestones.filter(
     ({ id, isVisible }) => isVisible && (id === 'c1' || id === 'c4'),
   );
   return [...contacts, visiblePeak].map((milestone) => ({
-    ...project(getSunPoint(observation, milestone.timeMs)),
+    ...projectSkyPoint(getSunPoint(observation, milestone.timeMs)),
     milestone,
     isPeak: milestone === visiblePeak,
   }));
@@ -86,7 +86,7 @@ export function layOutSkylineChart(
   const altitudesDeg = [...track, ...skyline].map(({ altitudeDeg }) => altitudeDeg);
   const topAltitudeDeg = Math.max(MIN_TOP_ALTITUDE_DEG, ...altitudesDeg);
   const horizonY = height - GROUND_HEIGHT;
-  const project: Projection = ({ offsetDeg, altitudeDeg }) => ({
+  const projectSkyPoint: Projection = ({ offsetDeg, altitudeDeg }) => ({
     x: (width / 2) * (1 + offsetDeg / halfSpanDeg),
     y: horizonY - ((horizonY - LABEL_HEIGHT) * altitudeDeg) / topAltitudeDeg,
   });
@@ -95,23 +95,23 @@ export function layOutSkylineChart(
   const gridStepDeg = GRID_STEPS_DEG.find(
     (stepDeg) => countGridLines(stepDeg) <= MAX_GRID_LINE_COUNT,
   )!;
-  const trackPoints = track.map(project);
+  const trackPoints = track.map(projectSkyPoint);
 
   return {
     width,
     horizonY,
     trackPoints,
     trackPath: toPathData(trackPoints, width / 2),
-    skylinePath: toPathData(skyline.map(project)),
-    markers: listMarkers(observation, project),
+    skylinePath: toPathData(skyline.map(projectSkyPoint)),
+    markers: listMarkers(observation, projectSkyPoint),
     gridLines: Array.from({ length: countGridLines(gridStepDeg) }, (_, index) => {
       const altitudeDeg = (index + 1) * gridStepDeg;
-      return { y: project({ offsetDeg: 0, altitudeDeg }).y, altitudeDeg };
+      return { y: projectSkyPoint({ offsetDeg: 0, altitudeDeg }).y, altitudeDeg };
     }),
     azimuthTicks: AZIMUTH_TICK_FRACTIONS.map((fraction) => {
       const offsetDeg = fraction * halfSpanDeg;
       const azimuthDeg = observation.circumstances.sunAzMaxDeg + offsetDeg;
-      return { x: project({ offsetDeg, altitudeDeg: 0 }).x, azimuthDeg };
+      return { x: projectSkyPoint({ offsetDeg, altitudeDeg: 0 }).x, azimuthDeg };
     }),
   };
 }

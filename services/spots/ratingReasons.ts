@@ -112,7 +112,7 @@ export function describeFactor(
   return FACTOR_DESCRIBERS[factorId](formatter, observation);
 }
 
-function getVerdict({ badge, factors }: Rating) {
+function getVerdictKey({ badge, factors }: Rating) {
   if (badge === null) return 'lowScore';
   return (factors.cloudPct ?? 0) >= BEST_CLOUD_LIMIT_PCT ? 'cloudyGreat' : badge;
 }
@@ -138,5 +138,5 @@ export function formatRatingReason(formatter: Formatter, observation: Observatio
     clearance: formatClearance(formatter, clearanceDeg ?? 0),
     margin: formatDistance(marginKm),
   });
-  return `${t(`rating.verdict.${getVerdict(rating)}`)} ${tradeOff}`;
+  return `${t(`rating.verdict.${getVerdictKey(rating)}`)} ${tradeOff}`;
 }

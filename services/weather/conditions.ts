@@ -15,14 +15,17 @@ const HOT_TEMPERATURE_C = 35;
 const EXTREME_TEMPERATURE_C = 40;
 
 type SkyCover = (typeof SKY_COVERS)[number]['cover'] | 'overcast';
-export type Verdict = SkyCover | 'highCloud';
+export type CloudVerdict = SkyCover | 'highCloud';
 
 export function getSkyCover(cloudPct: number): SkyCover {
   return SKY_COVERS.find(({ maxPct }) => cloudPct <= maxPct)?.cover ?? 'overcast';
 }
 
 /** `highCloud` requires all three layers to be known: an unknown layer is not a clear one. */
-export function getVerdict({ cloudPct, forecast }: ForecastOutlook, maxMs: number): Verdict {
+export function getCloudVerdict(
+  { cloudPct, forecast }: ForecastOutlook,
+  maxMs: number,
+): CloudVerdict {
   const cover = getSkyCover(cloudPct);
   const [low, mid, high] = (['cloudLowPct', 'cloudMidPct', 'cloudHighPct'] as const).map(
     (layer) => {

@@ -113,7 +113,7 @@ test('reports silence and recovers on the next sample', async () => {
   session.emitSample();
   await jest.advanceTimersByTimeAsync(3000);
   session.emitSample();
-  expect(session.statuses).toEqual(['calibrated', 'silent', 'calibrated']);
+  expect(session.statuses).toEqual(['calibrated', 'timedOut', 'calibrated']);
 });
 
 test('does not ask for location when a sensor is missing', async () => {

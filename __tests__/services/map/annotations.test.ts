@@ -8,7 +8,7 @@ import { placeAnnotations, type AnnotationInput } from '../../../services/map/an
 import { listMarkers } from '../../../services/map/markers';
 import { listVisibleOverlays } from '../../../services/map/overlays';
 import { getBoundsAround, intersectsBounds } from '../../../services/map/planar';
-import { project } from '../../../services/map/projection';
+import { projectCoordinates } from '../../../services/map/projection';
 import { buildThumbnail } from '../../../services/map/thumbnail';
 import { findTownsWithin } from '../../../services/places/nearbyTowns';
 import { getObservation } from '../../../services/places/observation';
@@ -18,7 +18,7 @@ const ENGLISH = createFormatter({ language: 'en', timeFormat: '24' });
 const SEVILLE = findTown('Seville');
 
 function annotateView(center: Coordinates, zoom: number, overrides: Partial<AnnotationInput> = {}) {
-  const [x, y] = project(center);
+  const [x, y] = projectCoordinates(center);
   const viewport = { width: 390, height: 844, camera: { x, y, zoom } };
   return placeAnnotations({
     viewport,

@@ -1,11 +1,11 @@
 import type { Coordinates } from '../../../services/geo/sphere';
 import { listVisibleTiles } from '../../../services/map/baseTiles';
-import { project } from '../../../services/map/projection';
+import { projectCoordinates } from '../../../services/map/projection';
 import { findTown } from '../../support/places';
 
 /** Applies the even-odd rule, as the drawing does. */
 function isDrawnAsSea(coordinates: Coordinates, zoom: number): boolean {
-  const [x, y] = project(coordinates);
+  const [x, y] = projectCoordinates(coordinates);
   const rings = listVisibleTiles({ width: 1, height: 1, camera: { x, y, zoom } }).flatMap(
     ({ sea }) => sea,
   );

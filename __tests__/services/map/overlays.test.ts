@@ -11,7 +11,7 @@ import {
 } from '../../../services/geo/sphere';
 import { getOverlay, getOverlayGeometry } from '../../../services/map/overlays';
 import { interpolatePoint } from '../../../services/map/planar';
-import { project, unproject } from '../../../services/map/projection';
+import { projectCoordinates, unprojectPoint } from '../../../services/map/projection';
 import { clamp } from '../../../services/math/clamp';
 
 /**
@@ -38,12 +38,12 @@ function listSegments(overlay: PathOverlay): [Point, Point][] {
 }
 
 function getDistanceToOverlayKm(overlay: PathOverlay, coordinates: Coordinates): number {
-  const [x, y] = project(coordinates);
+  const [x, y] = projectCoordinates(coordinates);
   const distancesKm = listSegments(overlay).map(([start, end]) => {
     const [dx, dy] = [end[0] - start[0], end[1] - start[1]];
     const fraction = ((x - start[0]) * dx + (y - start[1]) * dy) / (dx * dx + dy * dy);
     const nearest = interpolatePoint(start, end, clamp(fraction, 0, 1));
-    return getDistanceKm(coordinates, unproject(nearest));
+    return getDistanceKm(coordinates, unprojectPoint(nearest));
   });
   return Math.min(...distancesKm);
 }
@@ -59,11 +59,11 @@ function findDisagreements(
   expect(overlays).not.toHaveLength(0);
   return overlays.flatMap((overlay) =>
     listSegments(overlay).flatMap(([start, end]) => {
-      const middle = unproject(interpolatePoint(start, end, 0.5));
+      const middle = unprojectPoint(interpolatePoint(start, end, 0.5));
       const [left, right] = [-90, 90].map((turnDeg) => {
         const probe = getDestination(
           middle,
-          getBearingDeg(middle, unproject(end)) + turnDeg,
+          getBearingDeg(middle, unprojectPoint(end)) + turnDeg,
           offsetKm,
         );
         return isInside(localCircumstances(eventId, { ...probe, elevationM: 0 }), overlay.value);
@@ -103,7 +103,7 @@ describe.each(EVENT_IDS)('%s', (eventId) => {
 
 test('the 2026 central line ends where the Sun sets as totality begins', () => {
   const [line] = getOverlayGeometry(getOverlay('2026-08-12', 'centralLine')).outlines;
-  const [southernEnd] = line!.map(unproject).sort((first, second) => first.lat - second.lat);
+  const [southernEnd] = line!.map(unprojectPoint).sort((first, second) => first.lat - second.lat);
   const { sunAltMaxDeg } = localCircumstances('2026-08-12', { ...southernEnd!, elevationM: 0 });
   // Sunset is at −0.833°, and the Sun sinks about 0.14° in the 46 s from there to maximum.
   expect(sunAltMaxDeg).toBeCloseTo(-0.97, 1);

@@ -72,13 +72,13 @@ describe('coordinates', () => {
 
   test('reads back what the app displays in any language', () => {
     const formatters = LANGUAGES.map((language) => createFormatter({ language, timeFormat: '24' }));
-    const degrees = (limit: number) =>
+    const createDegreesArbitrary = (limit: number) =>
       fc.integer({ min: -1000 * limit, max: 1000 * limit }).map((value) => value / 1000);
     fc.assert(
       fc.property(
         fc.constantFrom(...formatters),
-        degrees(90),
-        degrees(180),
+        createDegreesArbitrary(90),
+        createDegreesArbitrary(180),
         (formatter, lat, lon) =>
           expectCoordinates(formatter.formatCoordinates({ lat, lon }), lat, lon),
       ),

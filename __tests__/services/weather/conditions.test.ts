@@ -1,6 +1,10 @@
 import { getObservation } from '../../../services/places/observation';
 import { getCloudOutlook, type ForecastOutlook } from '../../../services/weather/cloudOutlook';
-import { getConditionsAt, getHeatRisk, getVerdict } from '../../../services/weather/conditions';
+import {
+  getConditionsAt,
+  getHeatRisk,
+  getCloudVerdict,
+} from '../../../services/weather/conditions';
 import { getForecastConfidence } from '../../../services/weather/confidence';
 import { createForecast, parseEclipseDayTime } from '../../support/forecasts';
 import { findTown } from '../../support/places';
@@ -28,7 +32,9 @@ test.each([
       cloudMidPct,
       cloudHighPct,
     });
-    expect(getVerdict(getCloudOutlook(TARIFA, forecast) as ForecastOutlook, MAX_MS)).toBe(expected);
+    expect(getCloudVerdict(getCloudOutlook(TARIFA, forecast) as ForecastOutlook, MAX_MS)).toBe(
+      expected,
+    );
   },
 );
 

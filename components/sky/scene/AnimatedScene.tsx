@@ -16,7 +16,10 @@ import { HorizonBand } from './Atmosphere';
 import type { SceneLayout } from './sceneLayout';
 import { Diamond, FlatDisk, RadialShape, Sliver } from './SunShapes';
 
-/** Sun heights in solar radii. The drawing is to scale below the second and at rest above the third. */
+/**
+ * Sun heights in solar radii. The drawing is to scale below TRUE_SCALE_HEIGHT and stationary above
+ * RESTING_HEIGHT.
+ */
 const HIDDEN_HEIGHT = -4;
 const TRUE_SCALE_HEIGHT = 1.3;
 const RESTING_HEIGHT = 30;

@@ -38,7 +38,7 @@ const RADIAL_SHAPES = {
   sun: {
     radius: 1,
     stops: [
-      [0.45, SCENE_COLORS.sunCentre, 1],
+      [0.45, SCENE_COLORS.sunCenter, 1],
       [0.85, SKY_COLORS.sunCore, 1],
       [1, SCENE_COLORS.sunLimb, 1],
     ],
@@ -46,7 +46,7 @@ const RADIAL_SHAPES = {
   lowSun: {
     radius: 1,
     stops: [
-      [0.3, SCENE_COLORS.lowSunCentre, 1],
+      [0.3, SCENE_COLORS.lowSunCenter, 1],
       [1, SCENE_COLORS.lowSunLimb, 1],
     ],
   },

@@ -10,7 +10,7 @@ import type { CountryAnchor } from '../../../database/bundled/baseMap';
 import { COUNTRY_NAMES } from '../../../database/bundled/countries';
 import type { Line, Point } from '../../../database/bundled/mapGeometry';
 import { getTimeZoneRow } from '../../../database/bundled/timeZones';
-import { project, unproject } from '../../../services/map/projection';
+import { projectCoordinates, unprojectPoint } from '../../../services/map/projection';
 import { findTimeZone } from '../../../services/places/timeZoneLookup';
 
 const ANCHOR_DECIMALS = 5;
@@ -27,7 +27,7 @@ function readPackageJson<Content>(path: string): Content {
 }
 
 function projectLine(positions: Position[]): Line {
-  return positions.map(([lon = 0, lat = 0]) => project({ lat, lon }));
+  return positions.map(([lon = 0, lat = 0]) => projectCoordinates({ lat, lon }));
 }
 
 function listLines(geometry: Geometry | null): Line[] {
@@ -66,7 +66,7 @@ function findCountryAnchor(geometry: Geometry): CountryAnchor | null {
   if (!pole) return null;
   const roundValue = (value = 0) => Number(value.toFixed(ANCHOR_DECIMALS));
   const point: Point = [roundValue(pole[0]), roundValue(pole[1])];
-  const { countryCode } = getTimeZoneRow(findTimeZone(unproject(point)));
+  const { countryCode } = getTimeZoneRow(findTimeZone(unprojectPoint(point)));
   return countryCode === null ? null : { countryCode, point, radius: roundValue(pole.distance) };
 }
 

@@ -7,7 +7,7 @@ import {
   type ZoneNode,
 } from '../../../database/bundled/zoneShapes';
 import { removeClipEdges } from '../../../services/map/planar';
-import { project } from '../../../services/map/projection';
+import { projectCoordinates } from '../../../services/map/projection';
 
 /** Covers the rounding of the stored rings. */
 const TILE_EDGE_TOLERANCE_DEG = 0.0003;
@@ -23,7 +23,7 @@ function listTileBorders(tile: string, boundsDeg: Bounds): Line[] {
     .filter(({ countryCode }) => countryCode !== shapes[0]!.countryCode)
     .flatMap(({ rings }) => rings)
     .flatMap((ring) => removeClipEdges(ring, boundsDeg, TILE_EDGE_TOLERANCE_DEG))
-    .map((line) => line.map(([lon, lat]) => project({ lat, lon })));
+    .map((line) => line.map(([lon, lat]) => projectCoordinates({ lat, lon })));
 }
 
 function listNodeBorders(node: ZoneNode, boundsDeg: Bounds): Line[] {

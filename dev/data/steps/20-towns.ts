@@ -17,7 +17,7 @@ const PATH_MARGIN_KM = 100;
 const CORE_COUNTRY_CODES = new Set(['ES', 'PT', 'RO', 'MD']);
 const MIN_CORE_COUNTRY_POPULATION = 5000;
 const MIN_VISIBLE_POPULATION = 15_000;
-const ELEVATION_DONOR_RADIUS_KM = 5;
+const ELEVATION_FALLBACK_RADIUS_KM = 5;
 
 function isIncluded({ lat, lon, countryCode, population, isCapital }: GazetteerEntry): boolean {
   if (CORE_COUNTRY_CODES.has(countryCode) && population > MIN_CORE_COUNTRY_POPULATION) return true;
@@ -32,10 +32,11 @@ function isIncluded({ lat, lon, countryCode, population, isCapital }: GazetteerE
 /** The gazetteer has no elevation where its grid cell is sea, so the last resort is sea level. */
 function getElevationM(entry: GazetteerEntry, entries: GazetteerEntry[]): number {
   if (entry.elevationM !== null) return entry.elevationM;
-  const donor = entries.find(
-    (other) => other.elevationM !== null && getDistanceKm(entry, other) < ELEVATION_DONOR_RADIUS_KM,
+  const fallbackEntry = entries.find(
+    (other) =>
+      other.elevationM !== null && getDistanceKm(entry, other) < ELEVATION_FALLBACK_RADIUS_KM,
   );
-  return donor?.elevationM ?? 0;
+  return fallbackEntry?.elevationM ?? 0;
 }
 
 function joinNames(entry: GazetteerEntry): string {

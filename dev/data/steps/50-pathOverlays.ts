@@ -7,7 +7,7 @@ import { OVERLAY_DECIMALS, type PathOverlay } from '../../../database/bundled/pa
 import { localCircumstances, type Observer } from '../../../services/eclipse';
 import { getTrackOffset } from '../../../services/eclipse/pathDistance';
 import { filterSegments, getBounds, interpolatePoint } from '../../../services/map/planar';
-import { unproject } from '../../../services/map/projection';
+import { unprojectPoint } from '../../../services/map/projection';
 import { sampleGrid, traceRegion } from '../map/traceRegion';
 import { writeBundledTable } from '../step';
 
@@ -45,7 +45,7 @@ interface Sample {
 }
 
 function toObserver(point: Point): Observer {
-  const { lat, lon } = unproject(point);
+  const { lat, lon } = unprojectPoint(point);
   return { lat, lon, elevationM: 0 };
 }
 

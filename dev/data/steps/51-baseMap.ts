@@ -12,14 +12,14 @@ import type { Bounds } from '../../../database/bundled/mapGeometry';
 import { getTown, loadTownTable } from '../../../database/bundled/towns';
 import { localCircumstances } from '../../../services/eclipse';
 import { getBoundsAround, intersectsBounds } from '../../../services/map/planar';
-import { project } from '../../../services/map/projection';
+import { projectCoordinates } from '../../../services/map/projection';
 import { readCountries, readInlandWater, readSeaRings } from '../map/sources';
 import { clipLayers, clipLines, encodeTile, type TileLayers } from '../map/tileLayers';
 import { readZoneBorders } from '../map/zoneBorders';
 import { writeBundledTable } from '../step';
 
 /** The half-size, in world units, of the area that a town raises the detail of: about 50 km. */
-const TOWN_REACH = 0.0015;
+const TOWN_DETAIL_RADIUS = 0.0015;
 
 /**
  * The levels at zoom 2, 4, 6 and 8. A tile has children from `minObscurationToSplit`. Tolerances
@@ -49,7 +49,7 @@ function listTownAreas(): TownArea[] {
     const town = getTown(index);
     const obscurations = EVENT_IDS.map((id) => localCircumstances(id, town).visibleObscuration);
     return {
-      bounds: getBoundsAround(project(town), TOWN_REACH),
+      bounds: getBoundsAround(projectCoordinates(town), TOWN_DETAIL_RADIUS),
       obscuration: Math.max(...obscurations),
     };
   });
