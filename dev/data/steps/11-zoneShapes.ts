@@ -6,16 +6,16 @@ import type { LatLngTuple } from '@googlemaps/polyline-codec';
 import { decode } from 'geobuf';
 import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import Pbf from 'pbf';
-import simplify from 'simplify-js';
 
-import { EVENT_IDS } from '../../../constants/eclipses';
+import type { Point } from '../../../database/bundled/mapGeometry';
 import { getTimeZoneRow } from '../../../database/bundled/timeZones';
 import {
   encodeZoneTile,
   type ZoneNode,
   type ZoneShapeTable,
 } from '../../../database/bundled/zoneShapes';
-import { localCircumstances } from '../../../services/eclipse';
+import { simplifyLine } from '../map/simplifyLine';
+import { getMaxObscuration } from '../maxObscuration';
 import { writeBundledTable } from '../step';
 
 const SOURCE_PREFIX = join(__dirname, '../../../node_modules/geo-tz/data/timezones.geojson');
@@ -55,23 +55,15 @@ function decodeTile(bytes: Buffer): SourceShape[] {
 
 function getToleranceDeg(shapes: SourceShape[]): number {
   const [lon = 0, lat = 0] = shapes[0]!.rings[0]![0]!;
-  const obscuration = Math.max(
-    ...EVENT_IDS.map(
-      (id) => localCircumstances(id, { lat, lon, elevationM: 0 }).visibleObscuration,
-    ),
-  );
+  const obscuration = getMaxObscuration({ lat, lon, elevationM: 0 });
   const tier = TOLERANCE_TIERS.find(({ minObscuration }) => obscuration >= minObscuration)!;
   const offsets = shapes.map(({ timeZone }) => JSON.stringify(getTimeZoneRow(timeZone).offsetsMin));
   return new Set(offsets).size > 1 ? tier.offsetChangeDeg : tier.sameOffsetDeg;
 }
 
 function simplifyRing(ring: Position[], toleranceDeg: number): LatLngTuple[] {
-  const points = simplify(
-    ring.map(([x = 0, y = 0]) => ({ x, y })),
-    toleranceDeg,
-    true,
-  );
-  return points.map(({ x, y }) => [y, x]);
+  const line = ring.map(([lon = 0, lat = 0]): Point => [lon, lat]);
+  return simplifyLine(line, toleranceDeg).map(([lon, lat]) => [lat, lon]);
 }
 
 function convertTile(source: Source, shapes: SourceShape[]): ZoneNode {

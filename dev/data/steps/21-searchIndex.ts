@@ -1,11 +1,10 @@
-import { EVENT_IDS } from '../../../constants/eclipses';
 import { LANGUAGES } from '../../../constants/languages';
 import { COUNTRY_NAMES } from '../../../database/bundled/countries';
 import { encodeRecords, type SearchIndex } from '../../../database/bundled/searchIndex';
 import { loadTownTable, type Town } from '../../../database/bundled/towns';
 import { findNearestTown } from '../../../services/places/nearbyTowns';
-import { getObservation } from '../../../services/places/observation';
 import { readGazetteer, type GazetteerEntry } from '../gazetteer';
+import { getMaxObscuration } from '../maxObscuration';
 import {
   listDisplayedNames,
   listForeignNames,
@@ -40,9 +39,7 @@ const MAX_LANDMARK_DISTANCE_KM = 400;
 
 /** Grows with how much of the Sun the deeper of the eclipses covers at `town`. */
 function getEclipseWeight(town: Town): number {
-  const obscuration = Math.max(
-    ...EVENT_IDS.map((eventId) => getObservation(eventId, town).circumstances.visibleObscuration),
-  );
+  const obscuration = getMaxObscuration(town);
   return COVERAGE_WEIGHTS.find(({ minObscuration }) => obscuration >= minObscuration)!.weight;
 }
 

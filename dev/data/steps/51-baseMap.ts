@@ -1,5 +1,4 @@
 /** Cuts the base map into tiles whose detail grows with the eclipse that their towns get. */
-import { EVENT_IDS } from '../../../constants/eclipses';
 import {
   getSquareBounds,
   listChildSquares,
@@ -9,14 +8,14 @@ import {
   type TileSquare,
 } from '../../../database/bundled/baseMap';
 import type { Bounds } from '../../../database/bundled/mapGeometry';
-import { getTown, loadTownTable } from '../../../database/bundled/towns';
-import { localCircumstances } from '../../../services/eclipse';
 import { getBoundsAround, intersectsBounds } from '../../../services/map/planar';
 import { projectCoordinates } from '../../../services/map/projection';
 import { readCountries, readInlandWater, readSeaRings } from '../map/sources';
 import { clipLayers, clipLines, encodeTile, type TileLayers } from '../map/tileLayers';
 import { readZoneBorders } from '../map/zoneBorders';
+import { getMaxObscuration } from '../maxObscuration';
 import { writeBundledTable } from '../step';
+import { listTowns } from '../townRows';
 
 /** The half-size, in world units, of the area that a town raises the detail of: about 50 km. */
 const TOWN_DETAIL_RADIUS = 0.0015;
@@ -45,14 +44,10 @@ interface TileSource {
 }
 
 function listTownAreas(): TownArea[] {
-  return loadTownTable().ids.map((_, index) => {
-    const town = getTown(index);
-    const obscurations = EVENT_IDS.map((id) => localCircumstances(id, town).visibleObscuration);
-    return {
-      bounds: getBoundsAround(projectCoordinates(town), TOWN_DETAIL_RADIUS),
-      obscuration: Math.max(...obscurations),
-    };
-  });
+  return listTowns().map((town) => ({
+    bounds: getBoundsAround(projectCoordinates(town), TOWN_DETAIL_RADIUS),
+    obscuration: getMaxObscuration(town),
+  }));
 }
 
 function buildNode(parent: TileSource, square: TileSquare, levelIndex: number): TileNode {
