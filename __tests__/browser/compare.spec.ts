@@ -38,7 +38,7 @@ test('a full comparison refuses before opening the search', async ({ page }) => 
   await expect(page.getByTestId('toast')).toContainText('Remove one to add another');
 });
 
-test('a family compares five towns, learns why one wins and chooses it', async ({ page }) => {
+test('the takeaway names the top-rated of the added places', async ({ page }) => {
   await openApp(page, { town: 'Cádiz', path: '/compare' });
   await page.getByRole('button', { name: 'Add Cádiz' }).click();
   for (const town of FIVE_TOWNS.slice(1)) await addTown(page, town);
@@ -46,12 +46,19 @@ test('a family compares five towns, learns why one wins and chooses it', async (
   const takeaway = page.getByTestId('takeaway');
   await expect(takeaway).toContainText('Luxor comes out ahead');
   await expect(takeaway).toContainText('The longest totality and usually the clearest sky');
+});
+
+test('the longest duration is marked best', async ({ page }) => {
+  await openApp(page, { town: 'Cádiz', comparison: FIVE_TOWNS, path: '/compare' });
   await expect(getCell(page, 'Luxor', 'duration')).toHaveAccessibleName(
     'Totality · 6m 21s · Best of these places',
   );
   await expect(getCell(page, 'Tarifa', 'duration')).toHaveAccessibleName('Totality · 4m 39s');
+});
 
-  await takeaway.click();
+test('the takeaway opens its place for selection', async ({ page }) => {
+  await openApp(page, { town: 'Cádiz', comparison: FIVE_TOWNS, path: '/compare' });
+  await page.getByTestId('takeaway').click();
   await page.getByRole('button', { name: 'Set as my place' }).click();
   await expect(page.getByTestId('home-screen').getByTestId('place-name')).toHaveText('Luxor');
 });

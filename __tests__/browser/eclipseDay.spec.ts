@@ -47,9 +47,7 @@ async function expectLastCue(page: Page, expected: string): Promise<void> {
   await expect.poll(async () => (await listSpokenTexts(page)).at(-1)).toBe(expected);
 }
 
-test('Tarifa hears every cue of a total eclipse, with glasses off only inside totality', async ({
-  page,
-}) => {
+test('every cue is spoken at Tarifa, with glasses off only inside totality', async ({ page }) => {
   await runWholeEclipse(page, TARIFA);
   const utterances = await listUtterances(page);
   expect(utterances.map(({ text }) => text)).toEqual([
@@ -67,7 +65,7 @@ test('Tarifa hears every cue of a total eclipse, with glasses off only inside to
   expect(utterances.find(({ text }) => text === GLASSES_ON)!.timeMs).toBeLessThan(C3_MS - 12_000);
 });
 
-test('Seville hears every cue of a partial eclipse', async ({ page }) => {
+test('every cue of a partial eclipse is spoken at Seville', async ({ page }) => {
   await runWholeEclipse(page, SEVILLE);
   expect(await listSpokenTexts(page)).toEqual([
     ...OPENING_CUES,
@@ -78,7 +76,7 @@ test('Seville hears every cue of a partial eclipse', async ({ page }) => {
   ]);
 });
 
-test('Bilbao in 2026 hears every cue of the edge of the path', async ({ page }) => {
+test('every cue of the edge of the path is spoken at Bilbao in 2026', async ({ page }) => {
   await runWholeEclipse(page, getReferenceTown('Bilbao'));
   expect(await listSpokenTexts(page)).toEqual([
     ...OPENING_CUES,

@@ -52,7 +52,7 @@ for (const [text, dev] of [
   });
 }
 
-test('the dial returns to north-up when the sensors fall silent', async ({ page }) => {
+test('the dial returns to north-up after a sample timeout', async ({ page }) => {
   await openHorizonCheck(page, { dev: { orientation: { headingDeg: 50 } } });
   await expectArrowRotation(page, 45);
   await setDevState(page, 'orientation', { sensors: 'timedOut' });
@@ -82,7 +82,7 @@ test('the arrow and the instruction follow the heading at any tilt', async ({ pa
   }
 });
 
-test('the arrow takes the short way when the heading crosses north', async ({ page }) => {
+test('the arrow rotates by the smaller angle when the heading crosses north', async ({ page }) => {
   await openHorizonCheck(page, { dev: { orientation: { headingDeg: 355 } } });
   await expectArrowRotation(page, 100);
   await setDevState(page, 'orientation', { headingDeg: 5 });

@@ -7,6 +7,13 @@ import { listSpokenTexts, listWakeLocks, openSky, sweepClock } from './support/s
 
 const TARIFA = getReferenceTown('Tarifa');
 const JANUARY_MS = Date.parse('2027-01-08T12:00:00Z');
+const TARIFA_CONTACTS = [
+  ['First contact', '09:40:54'],
+  ['Totality begins', '10:45:09'],
+  ['Maximum', '10:47:28'],
+  ['Totality ends', '10:49:48'],
+  ['Last contact', '12:00:46'],
+];
 
 async function openPreview(page: Page, town = TARIFA): Promise<void> {
   await openSky(page, town, JANUARY_MS);
@@ -27,17 +34,19 @@ test('long before the day, Live says when it starts and leads to Preview', async
   await expect(page.getByTestId('sky-caption')).toHaveText('Preview of 2 Aug 2027 · not live');
 });
 
-test('Preview jumps to each contact and never gives a glasses command', async ({ page }) => {
+test('Preview jumps to each contact', async ({ page }) => {
   await openPreview(page);
-  for (const [name, time] of [
-    ['First contact', '09:40:54'],
-    ['Totality begins', '10:45:09'],
-    ['Maximum', '10:47:28'],
-    ['Totality ends', '10:49:48'],
-    ['Last contact', '12:00:46'],
-  ]) {
+  for (const [name, time] of TARIFA_CONTACTS) {
     await page.getByRole('radio', { name }).click();
     await expect(page.getByTestId('preview-readout')).toContainText(`${name}${time}`);
+  }
+});
+
+test('Preview gives no glasses command at any contact', async ({ page }) => {
+  await openPreview(page);
+  for (const [name] of TARIFA_CONTACTS) {
+    await page.getByRole('radio', { name }).click();
+    await expect(page.getByRole('radio', { name })).toBeChecked();
     await expect(page.getByTestId('sky-screen')).not.toContainText(/glasses (on|off)/i);
   }
 });
@@ -53,10 +62,16 @@ test('dragging the scrubber moves the scene and the readout', async ({ page }) =
   await expect(page.getByTestId('preview-readout')).toContainText('Totality10:46');
 });
 
-test('play starts from first contact and stops on leaving Sky', async ({ page }) => {
+test('play starts from first contact', async ({ page }) => {
   await openPreview(page);
   await page.getByRole('button', { name: 'Play' }).click();
   await expect(page.getByTestId('preview-time')).toHaveText(/^09:[45]/);
+});
+
+test('play stops on leaving Sky', async ({ page }) => {
+  await openPreview(page);
+  await page.getByRole('button', { name: 'Play' }).click();
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('tab', { name: 'Sky' }).click();
   await expect(page.getByRole('button', { name: 'Play' })).toBeVisible();

@@ -51,7 +51,7 @@ test('acceptance 6: sorting by duration puts the rows in descending order', asyn
   expect(durationsS).toEqual([...durationsS].sort((first, second) => second - first));
 });
 
-test('each sort puts its own winner first', async ({ page }) => {
+test('each sort key orders its top row first', async ({ page }) => {
   await openApp(page, { town: 'Tarifa', path: '/spots' });
   await selectCountry(page, 'Spain');
   const expectedNames = {
@@ -138,7 +138,7 @@ test('a country with only saved spots offers the other countries', async ({ page
   await expect(page.getByRole('heading', { name: 'Recommended', exact: true })).toBeVisible();
 });
 
-test('someone in Seville learns that 98% is not totality and where to go', async ({ page }) => {
+test('a partial place links to its nearest totality', async ({ page }) => {
   await openApp(page, { town: 'Seville' });
   await expect(page.getByTestId('nearest-totality')).toContainText(
     'Even with 98% covered there is no corona and no darkness',

@@ -1,14 +1,32 @@
 import { expect, getDevState, setClock, test } from './support/app';
 import { getRequestCount, openWeather } from './support/weather';
 
-test('before the window, Weather shows history and makes no request', async ({ page }) => {
-  await openWeather(page, { time: '2027-01-08T12:00Z', comparison: ['Sfax', 'Luxor'] });
-  await expect(page.getByText('Forecast available from 18 July 2027')).toBeVisible();
-  await expect(page.getByTestId('history-verdict')).toContainText('Mostly clear19%');
-  await expect(page.getByRole('img', { name: /^January .* August 19%/ })).toBeVisible();
-  await expect(page.getByTestId('weather-comparison')).toContainText('Luxor2%Sfax11%Tarifa');
-  await expect(page.getByTestId('path-cloud')).toContainText('Tarifa · 19%');
-  expect(await getRequestCount(page)).toBe(0);
+test.describe('before the window', () => {
+  test.beforeEach(async ({ page }) => {
+    await openWeather(page, { time: '2027-01-08T12:00Z', comparison: ['Sfax', 'Luxor'] });
+  });
+
+  test('Weather gives the opening date', async ({ page }) => {
+    await expect(page.getByText('Forecast available from 18 July 2027')).toBeVisible();
+  });
+
+  test('Weather shows the cloud history', async ({ page }) => {
+    await expect(page.getByTestId('history-verdict')).toContainText('Mostly clear19%');
+    await expect(page.getByRole('img', { name: /^January .* August 19%/ })).toBeVisible();
+  });
+
+  test('the comparison is ordered by average cloud', async ({ page }) => {
+    await expect(page.getByTestId('weather-comparison')).toContainText('Luxor2%Sfax11%Tarifa');
+  });
+
+  test('the path chart marks the selected place', async ({ page }) => {
+    await expect(page.getByTestId('path-cloud')).toContainText('Tarifa · 19%');
+  });
+
+  test('no request is made', async ({ page }) => {
+    await expect(page.getByTestId('path-cloud')).toBeVisible();
+    expect(await getRequestCount(page)).toBe(0);
+  });
 });
 
 test('a past eclipse shows history and makes no request', async ({ page }) => {

@@ -51,7 +51,7 @@ test('acceptance 10: changing the city changes the widget’s city and countdown
   await expect(page.getByTestId('countdown')).toContainText('206days');
 });
 
-test('one write in January carries the widget through eclipse day', async ({ page }) => {
+test('a timeline written in January covers eclipse day', async ({ page }) => {
   await openApp(page, { town: 'Tarifa' });
   await expect(getWidget(page)).toContainText('205days');
   for (const [time, expectedText] of [

@@ -11,7 +11,7 @@ test('opening the database reads no saved spot', () => {
   expect(getString).not.toHaveBeenCalledWith(RIDGE_STORAGE_KEY);
 });
 
-test('an unreadable spot is kept aside and the others open whole', () => {
+test('an invalid spot is quarantined and the other records load', () => {
   const invalidJson = JSON.stringify({ ...RIDGE_SPOT, lat: 91 });
   const store = new MemoryStore({ ...RIDGE_ENTRY, 'savedSpot:v1:invalid': invalidJson });
   const spots = openTestDatabase(store).getSavedSpots().getState();

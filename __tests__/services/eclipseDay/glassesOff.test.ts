@@ -136,7 +136,7 @@ test('a place without a sure window has no totality cue', () => {
   );
 });
 
-test('Tunis in 2026, where the umbra arrives after sunset, hears only C1 and sunset', () => {
+test('Tunis in 2026, where the umbra arrives after sunset, has only the C1 and sunset cues', () => {
   const cues = listCues(localCircumstances('2026-08-12', getReferenceTown('Tunis')), true);
   expect(cues.map(({ id }) => id)).toEqual(['c1', 'sunset']);
 });

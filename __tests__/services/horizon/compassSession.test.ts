@@ -108,7 +108,7 @@ test('drops samples after the compass fails', async () => {
   expect(session).toMatchObject({ statuses: ['unavailable'], aims: [] });
 });
 
-test('reports silence and recovers on the next sample', async () => {
+test('reports a timeout and recovers on the next sample', async () => {
   const session = await startSettledSession();
   session.emitSample();
   await jest.advanceTimersByTimeAsync(3000);

@@ -102,7 +102,7 @@ test.each([
   expect(rateChanges({ cloudPct }, { countryTopScore: 1 }).badge).toBe(expected);
 });
 
-test('the top place of a country is not Best unless it is good outright', () => {
+test('the top place of a country is not Best with a score under 3.5', () => {
   expect(rateChanges({ durationS: 120 }, { countryTopScore: 1 }).badge).toBe('great');
 });
 
