@@ -18,7 +18,7 @@ import { findTown } from '../../support/places';
 const mockAnimateCamera = jest.fn();
 const mockGetCamera = jest.fn();
 
-jest.mock('expo-router', () => ({ useRouter: () => ({}) }));
+jest.mock('expo-router', () => ({ useRouter: () => ({}), useFocusEffect: jest.fn() }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock'),
