@@ -106,6 +106,6 @@ test('the selected place is still marked as selected after it is saved', async (
   await openApp(page, { town: 'Tarifa', path: TARIFA_PATH });
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('dialog').getByRole('button', { name: /^Save/ }).click();
-  await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit spot' })).toBeVisible();
   await expect(page.getByText('This is your place')).toBeVisible();
 });
