@@ -4,7 +4,6 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@shopify/flash-list',
   'lucide-react-native',
   'lineclip',
 ];

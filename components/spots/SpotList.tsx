@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { EventId } from '../../constants/eclipses';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
@@ -23,6 +22,9 @@ import { WeatherBasisNote } from '../weather/WeatherBasisNote';
 import { SaveSpotHint } from './SaveSpotHint';
 import { SpotRow } from './SpotRow';
 import { SHORTCUTS_CLEARANCE } from './SpotShortcuts';
+
+const ROWS_PER_SCREEN = 5;
+const RENDERED_SCREEN_COUNT = 5;
 
 function getItemKey(item: SpotListItem): string {
   return item.type === 'spot' ? item.observation.place.key : item.type;
@@ -56,7 +58,6 @@ export function SpotList({
   onClearCountry,
 }: Props) {
   const { t, formatNumber, formatPlaceName } = useFormatter();
-  const listRef = useRef<FlashListRef<SpotListItem>>(null);
   const [isSavedExpanded, setIsSavedExpanded] = useState(false);
   const items = useMemo(
     () =>
@@ -67,10 +68,6 @@ export function SpotList({
     [observations, sort, countryCode, origin, outlooks, isSavedExpanded],
   );
   const hasForecasts = [...outlooks.values()].some(({ basis }) => basis === 'forecast');
-
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [eventId, sort, countryCode]);
 
   function renderItem({ item }: { item: SpotListItem }) {
     switch (item.type) {
@@ -115,14 +112,15 @@ export function SpotList({
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <FlatList
+      // A new query starts at the top with one screen of rows.
+      key={`${eventId}:${sort}:${countryCode}`}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      getItemType={(item) => item.type}
-      // Left on, it would follow the top row to its new position after a sort.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={ROWS_PER_SCREEN}
+      maxToRenderPerBatch={ROWS_PER_SCREEN}
+      windowSize={RENDERED_SCREEN_COUNT}
       ListHeaderComponent={
         <View style={styles.caption}>
           <Text variant="footnote" color="muted">
