@@ -1,4 +1,5 @@
 import { useSelection } from '../../components/plans/useSelection';
+import { AfterFirstPaint } from '../../components/ui/AfterFirstPaint';
 import { Screen } from '../../components/ui/Screen';
 import { TwilightBackdrop } from '../../components/ui/TwilightBackdrop';
 import { CloudHistoryCard } from '../../components/weather/CloudHistoryCard';
@@ -49,8 +50,10 @@ export default function WeatherRoute() {
           {statusNotice}
           <CloudHistoryCard observation={observation} />
           {comparisonCard}
-          <PathCloudCard observation={observation} />
-          <HistoryLimitsCard />
+          <AfterFirstPaint>
+            <PathCloudCard observation={observation} />
+            <HistoryLimitsCard />
+          </AfterFirstPaint>
         </>
       )}
     </Screen>

@@ -1,10 +1,11 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { EventId } from '../../constants/eclipses';
 import type { Place } from '../../database/place';
 import { listMarkers, type MapMarker } from '../../services/map/markers';
 import { listRecommendedSpots } from '../../services/spots/recommendedSpots';
 import type { Recommendation } from '../../services/spots/rule';
+import { useHasPainted } from '../ui/AfterFirstPaint';
 
 export function useMapMarkers(
   eventId: EventId,
@@ -12,7 +13,7 @@ export function useMapMarkers(
   savedPlaces: Place[],
 ): MapMarker[] {
   // Rating loads the cloud and skyline tables, which the first paint does not wait for.
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
   return useMemo(() => {
     const spots = hasPainted ? listRecommendedSpots(eventId) : [];
     const listBadgedPlaces = (badge: Recommendation) =>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { TextField } from '../ui/TextField';
@@ -62,7 +63,9 @@ export function PlacePickerScreen({ header, autoFocus, testID, ...pickerProps }:
           showsVerticalScrollIndicator={false}
           contentContainerStyle={styles.results}
         >
-          <SearchResults text={deferredText} {...pickerProps} />
+          <AfterFirstPaint>
+            <SearchResults text={deferredText} {...pickerProps} />
+          </AfterFirstPaint>
         </ScrollView>
       </Screen>
     </KeyboardAvoidingView>
