@@ -55,19 +55,31 @@ function Disks({ geometry, size }: { geometry: SkyGeometry; size: number }) {
       />
     );
   }
-  // The Moon is invisible against the sky, as it is in reality, so a crescent never reads as total.
+  // The Sun is only outlined and the Moon is not drawn, so that a crescent never reads as total.
   const path = getVisibleSunPath(geometry);
   const strokes = size < MIN_HALO_SIZE ? THUMBNAIL_STROKES : CRESCENT_STROKES;
-  return strokes.map((stroke) => (
-    <Path
-      key={stroke.strokeWidth}
-      d={path}
-      fill={SKY_COLORS.sun}
-      stroke={SKY_COLORS.sun}
-      strokeLinejoin="round"
-      {...stroke}
-    />
-  ));
+  return (
+    <>
+      <Circle
+        r={1}
+        fill="none"
+        stroke={THEMES.night.muted}
+        strokeWidth={0.02}
+        strokeOpacity={0.5}
+        strokeDasharray="0.05 0.08"
+      />
+      {strokes.map((stroke) => (
+        <Path
+          key={stroke.strokeWidth}
+          d={path}
+          fill={SKY_COLORS.sun}
+          stroke={SKY_COLORS.sun}
+          strokeLinejoin="round"
+          {...stroke}
+        />
+      ))}
+    </>
+  );
 }
 
 /** The deepest visible moment of the eclipse at a place, from its real geometry. */
