@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Equal from 'lucide-react-native/icons/equal';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -19,6 +20,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { StatGrid } from '../ui/StatGrid';
 import { Text } from '../ui/Text';
+import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 import { MapCard } from './MapCard';
 
 const TREND_STYLES = {
@@ -52,20 +54,23 @@ export function PinCard({ pin, selection, onRemove }: Props) {
   const [isSaving, setIsSaving] = useState(false);
   const { eventId, place, circumstances } = pin;
   const { title, subtitle, stats, gain } = getPinReadout(formatter, pin, selection);
+  const isNarrow = useIsNarrowWindow();
+  const isSaved = getSavedSpotId(place) !== null;
+  const detailsAction = { label: t('map.pin.details'), onPress: () => openSpot(eventId, place) };
   const actions = (
     <Row gap="sm">
-      {getSavedSpotId(place) === null && (
+      {!isSaved && (
         <View style={styles.mainAction}>
           <Button label={t('savedSpots.save')} onPress={() => setIsSaving(true)} />
         </View>
       )}
-      <View style={styles.action}>
-        <Button
-          variant="secondary"
-          label={t('map.pin.details')}
-          onPress={() => openSpot(eventId, place)}
-        />
-      </View>
+      {isNarrow && !isSaved ? (
+        <IconButton icon={ChevronRight} {...detailsAction} />
+      ) : (
+        <View style={styles.action}>
+          <Button variant="secondary" {...detailsAction} />
+        </View>
+      )}
     </Row>
   );
   return (
