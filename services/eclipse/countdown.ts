@@ -23,7 +23,7 @@ export function hasFinalDayStarted(circumstances: Circumstances, nowMs: number):
 }
 
 /** The start of visible totality, or the visible maximum at a partial location. */
-export function getMainMilestone({ c2, milestones, visiblePeak }: VisibleCircumstances): Milestone {
+function getMainMilestone({ c2, milestones, visiblePeak }: VisibleCircumstances): Milestone {
   const totalityStart = milestones.find(
     (milestone) => c2 !== null && milestone.isVisible && milestone.timeMs >= c2,
   );

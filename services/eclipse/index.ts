@@ -2,7 +2,6 @@ export { localCircumstances } from './circumstances';
 export {
   getCountdown,
   getFinalDayStartMs,
-  getMainMilestone,
   hasFinalDayStarted,
   splitRemainingTime,
 } from './countdown';
