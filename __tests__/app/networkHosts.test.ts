@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 
-const PROJECT_ROOT = join(__dirname, '../..');
+import { PROJECT_ROOT } from '../support/runScript';
+
 const SHIPPED_DIRECTORIES = ['app', 'components', 'constants', 'database', 'services'];
 
 const SHIPPED_FILES = SHIPPED_DIRECTORIES.flatMap((directory) =>

@@ -1,6 +1,7 @@
 /** Camera arithmetic. The worklets also run on the UI thread during a gesture. */
 import { MAX_ZOOM, MIN_ZOOM, WORLD_SIZE_AT_ZOOM_0 } from '../../constants/map';
 import type { Bounds, Point } from '../../database/bundled/mapGeometry';
+import { clamp } from '../math/clamp';
 import { getBoundsAround } from './planar';
 import { WORLD_BOUNDS } from './projection';
 
@@ -40,8 +41,8 @@ export function panCamera({ x, y, zoom }: Camera, deltaX: number, deltaY: number
   'worklet';
   const scale = getScale(zoom);
   return {
-    x: Math.min(WORLD_BOUNDS[2], Math.max(WORLD_BOUNDS[0], x - deltaX / scale)),
-    y: Math.min(WORLD_BOUNDS[3], Math.max(WORLD_BOUNDS[1], y - deltaY / scale)),
+    x: clamp(x - deltaX / scale, WORLD_BOUNDS[0], WORLD_BOUNDS[2]),
+    y: clamp(y - deltaY / scale, WORLD_BOUNDS[1], WORLD_BOUNDS[3]),
     zoom,
   };
 }
@@ -49,7 +50,7 @@ export function panCamera({ x, y, zoom }: Camera, deltaX: number, deltaY: number
 /** Zooms about the point that is `focusX` and `focusY` screen points from the view's centre. */
 export function zoomCamera(camera: Camera, zoomChange: number, focusX = 0, focusY = 0): Camera {
   'worklet';
-  const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, camera.zoom + zoomChange));
+  const zoom = clamp(camera.zoom + zoomChange, MIN_ZOOM, MAX_ZOOM);
   const shift = 1 - 2 ** (zoom - camera.zoom);
   return panCamera({ x: camera.x, y: camera.y, zoom }, focusX * shift, focusY * shift);
 }

@@ -1,6 +1,7 @@
 import type { EventId } from '../../constants/eclipses';
 import { getTimeZoneRow } from '../../database/bundled/timeZones';
 import type { Place } from '../../database/place';
+import { memoizeByIdentity } from '../cache/memoizeByIdentity';
 import { localCircumstances, type Circumstances } from '../eclipse';
 
 /** One event as seen from one place: the model behind every screen, reminder and widget. */
@@ -12,12 +13,13 @@ export interface Observation {
   utcOffsetMin: number;
 }
 
-const observationCache = new WeakMap<Place, Partial<Record<EventId, Observation>>>();
+const getObservationCache = memoizeByIdentity<Place, Partial<Record<EventId, Observation>>>(
+  () => ({}),
+);
 
 /** Returns the same object for the same `eventId` and `place` object. */
 export function getObservation(eventId: EventId, place: Place): Observation {
-  const observations = observationCache.get(place) ?? {};
-  observationCache.set(place, observations);
+  const observations = getObservationCache(place);
   observations[eventId] ??= {
     eventId,
     place,
