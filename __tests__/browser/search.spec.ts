@@ -125,3 +125,9 @@ test('a search for a comparison keeps the selected place', async ({ page }) => {
   await page.goto('/compare');
   await expect(page.getByTestId('compare-screen')).toContainText('Luxor');
 });
+
+test('"Use my location" is disabled while a fix is pending', async ({ page }) => {
+  await openSearch(page, '', { dev: { position: { fixDelayMs: 60_000 } } });
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(page.getByRole('button', { name: 'Finding your position…' })).toBeDisabled();
+});

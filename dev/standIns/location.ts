@@ -12,20 +12,25 @@ export const positionStore = createDevStore('position', {
   elevationM: 22,
   accuracyM: 10,
   hasFix: true,
+  /** How long `getCurrentFix` stays pending. */
+  fixDelayMs: 0,
 });
 
 function readFix(): LocationFix | null {
-  const { hasFix, ...position } = positionStore.getState();
+  const { hasFix, lat, lon, elevationM, accuracyM } = positionStore.getState();
   const isAvailable = hasFix && permissionStore.getState().location === 'granted';
-  return isAvailable ? { ...position, timeMs: devClock.getTimeMs() } : null;
+  return isAvailable ? { lat, lon, elevationM, accuracyM, timeMs: devClock.getTimeMs() } : null;
 }
 
 export const devLocation: LocationService = {
   getPermission: () => getDevPermission('location'),
   requestPermission: () => requestDevPermission('location'),
-  getCurrentFix() {
+  async getCurrentFix() {
+    const { fixDelayMs } = positionStore.getState();
+    if (fixDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, fixDelayMs));
     const fix = readFix();
-    return fix ? Promise.resolve(fix) : Promise.reject(new Error('No location fix is available'));
+    if (!fix) throw new Error('No location fix is available');
+    return fix;
   },
   async watchFixes(listener) {
     if ((await getDevPermission('location')) !== 'granted')

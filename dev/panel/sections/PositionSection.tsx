@@ -24,6 +24,7 @@ export default function PositionSection() {
         />
       )}
       <StoreChoice store={positionStore} field="hasFix" values={[true, false]} />
+      <StoreChoice store={positionStore} field="fixDelayMs" values={[0, 5000, 60_000]} />
       <StoreChoice store={positionStore} field="accuracyM" values={[10, 400, 3000]} />
     </Card>
   );
