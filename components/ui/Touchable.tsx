@@ -21,7 +21,8 @@ export function Touchable({ style, ...props }: Props) {
         styles.base,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        // A busy control's label reports progress, so it keeps its contrast.
+        props.disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />
