@@ -11,6 +11,8 @@ import { ThemeContext } from '../ui/theme';
 import type { SkyMode } from './useSkyMode';
 
 const MODES = ['live', 'preview'] as const;
+/** The longest name that fits beside the switch at full size on a narrow screen. */
+const MAX_FULL_SIZE_NAME_LENGTH = 7;
 
 interface Props extends Pick<ViewProps, 'onLayout'> {
   place: Place;
@@ -23,6 +25,8 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
 export function SkyHeader({ place, isNarrow, mode, onChangeMode, onLayout }: Props) {
   const { t, formatPlaceName } = useFormatter();
   const insets = useSafeAreaInsets();
+  const name = formatPlaceName(place);
+  const isTitleCompact = isNarrow && name.length > MAX_FULL_SIZE_NAME_LENGTH;
   return (
     <ThemeContext value="night">
       <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top }]}>
@@ -30,12 +34,12 @@ export function SkyHeader({ place, isNarrow, mode, onChangeMode, onLayout }: Pro
           <Text
             variant="heading"
             role="heading"
-            numberOfLines={isNarrow ? 3 : 2}
+            numberOfLines={isTitleCompact ? 3 : 2}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={[styles.title, isNarrow && styles.narrowTitle]}
+            style={[styles.title, isTitleCompact && styles.compactTitle]}
           >
-            {formatPlaceName(place)}
+            {name}
           </Text>
           <SegmentedControl
             label={t('sky.mode.label')}
@@ -59,5 +63,5 @@ const styles = StyleSheet.create({
   },
   narrowRow: { paddingRight: SPACING.sm },
   title: { flex: 1, minWidth: 0 },
-  narrowTitle: { fontSize: 13, lineHeight: 15 },
+  compactTitle: { fontSize: 13, lineHeight: 15 },
 });

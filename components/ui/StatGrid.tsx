@@ -11,9 +11,9 @@ export interface Stat {
   testID?: string;
 }
 
-/** Labelled figures in one row that wraps two at a time, or in two columns in a narrow window. */
+/** Labelled figures in one row that wraps two at a time. Four form two columns when narrow. */
 export function StatGrid({ stats }: { stats: Stat[] }) {
-  const hasEqualColumns = useIsNarrowWindow() && stats.length > 2;
+  const hasEqualColumns = useIsNarrowWindow() && stats.length > 3;
   const pairs = stats.flatMap((_, index) =>
     index % 2 === 0 ? [stats.slice(index, index + 2)] : [],
   );
